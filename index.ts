@@ -1,0 +1,5 @@
+import { launch } from '@/launch';
+import { nativePorts } from '@/native';
+import { readBundledAgency } from '@/native/agency';
+
+launch(nativePorts, readBundledAgency());
