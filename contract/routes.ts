@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 import { MAX_FILE_BYTES, PAGE_SIZE } from '@/constants/limits';
-import { applicationPageSchema, applicationSchema } from '@/types/application.type';
+import { applicationPageSchema, applicationSchema, type ApplicationStatus } from '@/types/application.type';
 import { appointmentPageSchema, appointmentSchema } from '@/types/appointment.type';
 import {
   changeReportPageSchema,
@@ -30,16 +30,20 @@ import { serviceStatusSchema } from '@/types/service-status.type';
 import { refreshTokenRequestSchema, sessionSchema, signInRequestSchema } from '@/types/session.type';
 import { uploadRequestPageSchema, uploadRequestSchema } from '@/types/upload-request.type';
 
+export const MAX_FAILED_SIGN_IN_COUNT = 5;
+/** The statuses of the applications on the overview. */
+export const OPEN_APPLICATION_STATUSES: ApplicationStatus[] = ['received', 'inReview', 'infoRequested'];
+
 export const pageQuerySchema = z.object({
-  cursor: z.string().optional().describe('The nextCursor of the previous page.'),
+  cursor: z.string().describe('The nextCursor of the previous page.').optional(),
   limit: z.coerce.number().int().min(1).default(PAGE_SIZE).describe('The maximum number of items.'),
 });
 export const threadQuerySchema = pageQuerySchema.extend({ mailbox: mailboxSchema });
 export const appointmentQuerySchema = pageQuerySchema.extend({
-  from: instantSchema.optional().describe('The earliest startsAt to include.'),
+  from: instantSchema.describe('The earliest startsAt to include.').optional(),
 });
 
-export interface Route {
+interface Route {
   operationId: string;
   summary: string;
   /** The call carries no bearer token. */
@@ -58,7 +62,7 @@ export interface Route {
 
 const CONSENT_ERRORS = { 403: 'decisionPdfConsent is false.' };
 
-export const ROUTES = {
+const ROUTES = {
   'POST /auth/sign-in': {
     operationId: 'signIn',
     summary: 'Start a session with the credentials of the website',
@@ -234,9 +238,22 @@ export const ROUTES = {
 } satisfies Record<string, Route>;
 
 export type RouteName = keyof typeof ROUTES;
+
+/** The parsed JSON of a route with a response schema; otherwise the raw bytes. */
+export type RouteResponse<Name extends RouteName> = ResponseOf<(typeof ROUTES)[Name]>;
+type ResponseOf<Definition> = Definition extends { response: z.ZodTypeAny }
+  ? z.infer<Definition['response']>
+  : Buffer;
+
 export const ROUTE_NAMES = Object.keys(ROUTES) as RouteName[];
 
-export function getRoute(name: RouteName): Route & { method: string; path: string } {
-  const separatorIndex = name.indexOf(' ');
-  return { ...ROUTES[name], method: name.slice(0, separatorIndex), path: name.slice(separatorIndex + 1) };
+export interface ResolvedRoute extends Route {
+  method: string;
+  path: string;
+  hasPathId: boolean;
+}
+
+export function getRoute(name: RouteName): ResolvedRoute {
+  const [method, path] = name.split(' ') as [string, string];
+  return { ...ROUTES[name], method, path, hasPathId: path.includes('{id}') };
 }

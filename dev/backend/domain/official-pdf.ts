@@ -4,6 +4,8 @@ import type { ClientProfile } from '@/types/profile.type';
 import type { StoredFile } from './client-case';
 
 const MARGIN_PT = 64;
+/** pdf-lib drops empty lines when it wraps text. */
+const PARAGRAPH_SEPARATOR = '\n \n';
 
 interface LetterPage {
   heading: string;
@@ -54,7 +56,7 @@ export async function renderOfficialPdf(profile: ClientProfile, file: OfficialFi
     page.drawText('Northport Employment Agency', { ...style, y: 770, font: boldFont });
     page.drawText(recipient, { ...style, y: 720 });
     page.drawText(heading, { ...style, y: 620, font: boldFont, size: 18 });
-    page.drawText(paragraphs.join('\n\n'), { ...style, y: 560 });
+    page.drawText(paragraphs.join(PARAGRAPH_SEPARATOR), { ...style, y: 560 });
     page.drawText(`Page ${pageIndex + 1} of ${letterPages.length}`, { ...style, y: MARGIN_PT, size: 10 });
   });
   return { fileName: `${file.title}.pdf`, mimeType: 'application/pdf', bytes: Buffer.from(await pdf.save()) };

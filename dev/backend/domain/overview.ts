@@ -1,10 +1,9 @@
 import { OVERVIEW_ITEM_COUNT } from '@/constants/limits';
-import type { ApplicationStatus } from '@/types/application.type';
+import { OPEN_APPLICATION_STATUSES } from '@/contract/routes';
 import type { Mailbox, Thread } from '@/types/mail.type';
 import type { Overview, Top } from '@/types/overview.type';
 import type { ClientCase } from './client-case';
 
-const OPEN_STATUSES: ApplicationStatus[] = ['received', 'inReview', 'infoRequested'];
 /** Sorts an upload request without a dueDate last. */
 const MAX_DATE = '9999-12-31';
 
@@ -27,7 +26,7 @@ export function createOverview(client: ClientCase, nowMs: number): Overview {
     ({ state, endsAt }) => state === 'scheduled' && Date.parse(endsAt) > nowMs,
   );
   const proposals = client.proposals.filter(({ seen }) => !seen);
-  const applications = client.applications.filter(({ status }) => OPEN_STATUSES.includes(status));
+  const applications = client.applications.filter(({ status }) => OPEN_APPLICATION_STATUSES.includes(status));
   const uploadRequests = client.uploadRequests.filter(({ state }) => state === 'open');
   return {
     profile: client.profile,

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@/constants/durations';
+import { MAX_FAILED_SIGN_IN_COUNT } from '@/contract/routes';
 import type { Session, SignInRequest } from '@/types/session.type';
 import type { BackendState } from '../state';
 import { TEST_LOGINS } from '../test-logins';
@@ -8,7 +9,6 @@ import { createId, getClient, type ClientCase } from './client-case';
 import type { PushSubscription } from './pushes';
 
 const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
-const MAX_FAILED_SIGN_IN_COUNT = 5;
 
 interface Tokens {
   accessToken: string;
