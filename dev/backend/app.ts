@@ -1,6 +1,7 @@
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 import { DAY_MS, SECOND_MS } from '@/constants/durations';
+import { deskRoutes } from '../desk/routes';
 import { ApiError } from './domain/api-error';
 import type { BackendContext, BackendEnv } from './http/context';
 import { readBody } from './http/input';
@@ -35,6 +36,7 @@ export function createApp(state: BackendState): Hono<BackendEnv> {
   app.get('/', (context) => context.redirect('/dev/desk'));
   app.use('/dev/*', readBody);
   app.route('/dev/clients/:clientId', clientControls);
+  app.route('/dev/desk', deskRoutes);
   app.route('/dev', serverControls);
   app.all('/dev/*', handleUnknownRoute);
 
