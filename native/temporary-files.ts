@@ -4,18 +4,6 @@ import type { TemporaryFiles } from '@/ports/storage.port';
 
 const DIRECTORY_NAME = 'temporary-files';
 const LIBRARY_DIRECTORY_NAMES = ['DocumentPicker', 'ImageManipulator', 'ImagePicker', 'Print'];
-const EXTENSIONS: Record<string, string[]> = {
-  'application/pdf': ['.pdf'],
-  'image/jpeg': ['.jpg', '.jpeg'],
-  'image/png': ['.png'],
-};
-
-/** iOS derives the type of an upload or a shared file from its extension and ignores the declared one. */
-function appendMissingExtension(fileName: string, mimeType: string): string {
-  const extensions = EXTENSIONS[mimeType] ?? [];
-  const hasExtension = extensions.some((extension) => fileName.toLowerCase().endsWith(extension));
-  return hasExtension ? fileName : fileName + (extensions[0] ?? '');
-}
 
 /** Each file gets a directory of its own, because the share sheet shows the name on disk. */
 export function allocateTemporaryFile(fileName: string): File {
@@ -46,8 +34,9 @@ export const temporaryFiles: TemporaryFiles = {
     return new File(uri).bytes();
   },
 
-  async write(safeFileName, bytes, mimeType) {
-    const file = allocateTemporaryFile(appendMissingExtension(safeFileName, mimeType));
+  // iOS derives the MIME type from the extension of safeFileName.
+  async write(safeFileName, bytes) {
+    const file = allocateTemporaryFile(safeFileName);
     file.write(bytes);
     return file.uri;
   },
