@@ -1,11 +1,16 @@
 // Expo transpiles only this file. tsx loads the TypeScript modules that it imports.
 import 'tsx/cjs';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 import { readAgency } from './plugins/agency/read-agency';
 import { createAppConfig } from './plugins/create-app-config';
 
 export default function getConfig({ projectRoot }: ConfigContext): ExpoConfig {
+  // `expo export` evaluates this file before it loads .env itself.
+  const envPath = path.join(projectRoot, '.env');
+  if (existsSync(envPath)) process.loadEnvFile(envPath);
+
   const agencyPath = process.env.AGENCY_CONFIG;
   if (!agencyPath) {
     throw new Error(
