@@ -131,6 +131,8 @@ module.exports = defineConfig([
         'error',
         {
           mode: 'jsx-only',
+          // Their string arguments are translation keys or enum values.
+          callees: { exclude: ['t', 'formatDate', 'formatDateTime', 'createEntryPill', 'ROUTES\\..*'] },
           'jsx-attributes': {
             include: ['title', 'subtitle', 'text', 'label', 'hint', 'placeholder', 'aria-label', '.*Label'],
           },

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 import { DARK_PALETTE, LIGHT_PALETTE } from '@/constants/colors';
+import { FONT_FAMILIES } from '@/constants/typography';
 import { LANGUAGES } from '@/i18n/languages';
 import { PERMISSION_TEXTS } from '@/i18n/permissions';
 import { NOTIFICATION_CHANNEL_ID } from '@/native/notification-channel';
@@ -12,9 +13,6 @@ import { withBackupDisabled } from './with-backup-disabled';
 import { withHttpCacheDisabled } from './with-http-cache-disabled';
 import { withIosNetworkSecurity } from './with-ios-network-security';
 import { withRecentsThumbnailHidden } from './with-recents-thumbnail-hidden';
-
-// Android resolves a family by file name and iOS by PostScript name. Both are these names.
-const FONT_FAMILIES = ['SourceSans3-Regular', 'SourceSans3-SemiBold', 'SourceSans3-Bold'];
 
 interface AppConfigOptions {
   agency: Agency;
@@ -30,7 +28,10 @@ function listLibraryPlugins(agency: Agency, assetsDirectory: string): ExpoConfig
     'expo-secure-store',
     ['expo-dev-client', { addGeneratedScheme: false }],
     ['expo-localization', { supportedLocales: LANGUAGES }],
-    ['expo-font', { fonts: FONT_FAMILIES.map((family) => `${assetsDirectory}/fonts/${family}.ttf`) }],
+    [
+      'expo-font',
+      { fonts: Object.values(FONT_FAMILIES).map((family) => `${assetsDirectory}/fonts/${family}.ttf`) },
+    ],
     [
       'expo-image-picker',
       { cameraPermission: texts.camera, photosPermission: texts.photos, microphonePermission: false },
