@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import FlashMessage from 'react-native-flash-message';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { LockScreen } from '@/components/auth/lock-screen';
+import { HotlinePanel } from '@/components/support/hotline-panel';
+import { ActionButton } from '@/components/ui/action-button';
+import { GradientScreen } from '@/components/ui/gradient-screen';
+import { PromptProvider } from '@/components/ui/prompt';
+import { ConcealedContext, useLockState } from '@/hooks/use-lock';
+import { useLinks } from '@/hooks/use-links';
+import { useReducedMotion } from '@/hooks/use-reduced-motion';
+import { useAgency, useRuntime, useSession } from '@/hooks/use-runtime';
+import { isUpdateRequired } from '@/rules/agency';
+
+function UpdateRequiredScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { portal } = useAgency();
+  const { openUrl } = useLinks();
+  return (
+    <GradientScreen icon="download" title={t('update.title')} text={t('update.text')}>
+      <ActionButton
+        variant="onGradient"
+        label={t('update.action')}
+        onPress={() => openUrl(portal.appDownloadUrl)}
+      />
+      <HotlinePanel />
+    </GradientScreen>
+  );
+}
+
+function StorageUnavailableScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { session } = useRuntime();
+  return (
+    <GradientScreen icon="hard-drive" title={t('errors.storageTitle')} text={t('errors.storageText')}>
+      <ActionButton variant="onGradient" label={t('actions.tryAgain')} onPress={session.restoreSession} />
+      <HotlinePanel />
+    </GradientScreen>
+  );
+}
+
+function useBlockingScreen(isLocked: boolean): ReactNode {
+  const { serviceStatus, ports } = useRuntime();
+  const phase = useSession((state) => state.phase);
+  const minimumVersion = useStore(serviceStatus, (status) => status.minimumAppVersion);
+  if (phase === 'storageUnavailable') return <StorageUnavailableScreen />;
+  if (isUpdateRequired(ports.device.appVersion, minimumVersion)) return <UpdateRequiredScreen />;
+  return isLocked && <LockScreen />;
+}
+
+/** Hides the screens while the app is locked or unusable. They stay mounted, so open forms survive. */
+export function AppGate({ children }: { children: ReactNode }): ReactNode {
+  const { appName } = useAgency();
+  const { isLocked, isForeground } = useLockState();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const blockingScreen = useBlockingScreen(isLocked);
+  const isBlocked = Boolean(blockingScreen);
+
+  return (
+    <View role="main" style={styles.fill}>
+      <View aria-hidden={isBlocked} style={[styles.fill, { display: isBlocked ? 'none' : 'flex' }]}>
+        <ConcealedContext value={isBlocked || !isForeground}>
+          <PromptProvider>{children}</PromptProvider>
+        </ConcealedContext>
+        <FlashMessage position="top" floating statusBarHeight={insets.top} animated={!isMotionReduced} />
+      </View>
+      {isBlocked && <PromptProvider>{blockingScreen}</PromptProvider>}
+      {!isBlocked && !isForeground && (
+        <View style={StyleSheet.absoluteFill}>
+          <GradientScreen icon="briefcase" title={appName} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
