@@ -27,7 +27,7 @@ interface ResettableState {
 
 export interface BackendState extends ResettableState {
   now: () => number;
-  /** Survives a reset, because a polling app keeps the last sequence that it received. */
+  /** Keeps rising across a reset or restart, because a polling app keeps the last sequence that it received. */
   pushSequence: number;
   failures: Failure[];
   /** Each callback resumes a request that is suspended until the failures are cleared. */
@@ -49,7 +49,7 @@ function createResettableState(nowMs: number): ResettableState {
 }
 
 export function createState(now: () => number): BackendState {
-  return { ...createResettableState(now()), now, pushSequence: 0, failures: [], resumeCallbacks: [] };
+  return { ...createResettableState(now()), now, pushSequence: now(), failures: [], resumeCallbacks: [] };
 }
 
 export function resetState(state: BackendState): void {
