@@ -23,6 +23,8 @@ export interface Marks {
   markRead(thread: Thread, lastMessage: Message): void;
   markSeen(proposalId: string): void;
   flushMarks(): Promise<void>;
+  /** Calls `listener` whenever the server has confirmed a read mark. */
+  onReadConfirmed(listener: () => void): void;
   /** Call before requesting the overview, and call the result when that request has succeeded. */
   prepareCounting(): () => void;
 }
@@ -99,6 +101,12 @@ export function createMarks(
     markSeen(proposalId) {
       seenProposals.set(proposalId, 'pending');
       void flushMarks();
+    },
+    onReadConfirmed(listener) {
+      readThreads.store.subscribe((_marks, previousMarks) => {
+        if (listReadMarks('confirmed').some(([threadId, mark]) => mark !== previousMarks[threadId]))
+          listener();
+      });
     },
     prepareCounting() {
       const confirmedMarks = listReadMarks('confirmed');

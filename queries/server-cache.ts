@@ -16,6 +16,10 @@ import { isRefusal } from '@/types/api-error.type';
 import type { Page } from '@/types/common.type';
 import type { Echo, PagedResource, Resource, ResourceKey } from './resources';
 
+/** With 0, data stored before the clock was set back would count as fresh. */
+const ALWAYS_STALE = -Infinity;
+
+export type AnyResource = Resource<unknown> | PagedResource<{ id: string }>;
 export type PagedData<Item> = InfiniteData<Page<Item>, string | null>;
 type Options<Data> = QueryObserverOptions<Data>;
 type PagedOptions<Item> = InfiniteQueryObserverOptions<
@@ -33,8 +37,12 @@ export interface ServerCache {
   getPagedOptions<Item>(resource: PagedResource<Item>): PagedOptions<Item>;
   readData<Data>(resource: Resource<Data>): Data | undefined;
   readItems<Item extends { id: string }>(resource: PagedResource<Item>): Item[] | undefined;
-  /** Cancels a request in flight first, so that an older response cannot land after a newer one. */
-  fetchFresh(resource: Resource<unknown> | PagedResource<unknown>): Promise<void>;
+  hasData(resource: AnyResource): boolean;
+  /**
+   * Resolves only once a new response is cached. It cancels a request in flight first, so that an older
+   * response cannot land after a newer one.
+   */
+  fetchFresh(resource: AnyResource): Promise<void>;
   removeData(queryKey: ResourceKey): void;
 }
 
@@ -103,7 +111,7 @@ export function createServerCache({ storage, http, clock, onEcho }: ServerCacheD
   } {
     return {
       queryKey,
-      staleTime: queryKey[1] === 'list' ? Infinity : 0,
+      staleTime: queryKey[1] === 'list' ? Infinity : ALWAYS_STALE,
       initialDataUpdatedAt: () => records.readUpdatedAt(getQueryId(queryKey)),
     };
   }
@@ -136,12 +144,18 @@ export function createServerCache({ storage, http, clock, onEcho }: ServerCacheD
       const data = queryClient.getQueryData<PagedData<Item>>(resource.queryKey) ?? readStoredPages(resource);
       return data && flattenPages(data);
     },
+    hasData: (resource) =>
+      ('fetchPage' in resource ? cache.readItems(resource) : cache.readData(resource)) !== undefined,
     async fetchFresh(resource) {
-      const filter = { queryKey: resource.queryKey, exact: true };
-      await queryClient.cancelQueries(filter);
-      await queryClient.invalidateQueries({ ...filter, refetchType: 'none' });
-      if ('fetchPage' in resource) await queryClient.fetchInfiniteQuery(cache.getPagedOptions(resource));
-      else await queryClient.fetchQuery(cache.getOptions(resource));
+      const { queryKey } = resource;
+      const getUpdateCount = (): number => queryClient.getQueryState(queryKey)?.dataUpdateCount ?? 0;
+      await queryClient.cancelQueries({ queryKey, exact: true });
+      const previousUpdateCount = getUpdateCount();
+      await ('fetchPage' in resource
+        ? queryClient.fetchInfiniteQuery({ ...cache.getPagedOptions(resource), staleTime: ALWAYS_STALE })
+        : queryClient.fetchQuery({ ...cache.getOptions(resource), staleTime: ALWAYS_STALE }));
+      // A fetch that is cancelled, as when its screen unmounts, resolves with the previous data.
+      if (getUpdateCount() === previousUpdateCount) throw new Error(`Fetching ${queryKey[0]} was cancelled.`);
     },
     removeData(queryKey) {
       queryClient.removeQueries({ queryKey, exact: true });

@@ -4,14 +4,15 @@ import type { Marks } from '@/outbox/marks';
 import type { RecordStorage } from '@/ports/storage.port';
 import type { Clock } from '@/ports/system.port';
 import { compareInstants, hasElapsed } from '@/rules/time';
+import { isUnreadCountEstimated } from '@/rules/unread';
 import { createPersistedMap } from '@/store/persisted-map';
 import { ignoreError } from '@/store/task-queue';
 import { MAILBOXES, type Thread } from '@/types/mail.type';
 import { LIST_NAMES, type ListName, type Overview } from '@/types/overview.type';
 import * as resources from './resources';
-import type { ServerCache } from './server-cache';
+import type { AnyResource, ServerCache } from './server-cache';
 
-const LIST_RESOURCES: Record<ListName, Parameters<ServerCache['fetchFresh']>[0][]> = {
+const LIST_RESOURCES: Record<ListName, AnyResource[]> = {
   threads: MAILBOXES.map(resources.getThreadsResource),
   appointments: [resources.appointmentsResource],
   uploadRequests: [resources.uploadRequestsResource],
@@ -58,10 +59,7 @@ export function createSynchronizer({ cache, marks, storage, clock }: Synchronize
       listVersions.remove(name);
       return;
     }
-    const isUnreadable = LIST_RESOURCES[name].some(
-      ({ queryKey }) => queryClient.getQueryState(queryKey)?.status === 'pending',
-    );
-    if (isListCurrent(name, overview) && !isUnreadable) return;
+    if (isListCurrent(name, overview) && LIST_RESOURCES[name].every(cache.hasData)) return;
     void queryClient.invalidateQueries({ queryKey: [name, 'item'] });
     await Promise.all(LIST_RESOURCES[name].map(cache.fetchFresh));
     if (name === 'threads') await prefetchMessages();
@@ -89,12 +87,18 @@ export function createSynchronizer({ cache, marks, storage, clock }: Synchronize
     );
   }
 
+  function needsRecount(): boolean {
+    const mailboxes = cache.readData(resources.overviewResource)?.mailboxes;
+    return mailboxes !== undefined && isUnreadCountEstimated(mailboxes, marks.readThreads.store.getState());
+  }
+
   async function runRefresh(runId: number): Promise<void> {
     const countMarks = marks.prepareCounting();
     await cache.fetchFresh(resources.overviewResource);
     const overview = cache.readData(resources.overviewResource);
     if (!overview || runId !== latestRunId) return;
     countMarks();
+    if (needsRecount()) return runRefresh(runId);
     const results = await Promise.allSettled(LIST_NAMES.map((name) => refreshList(name, overview, runId)));
     if (results.some(({ status }) => status === 'rejected')) throw new Error('A list failed to refresh.');
     await queryClient
@@ -113,6 +117,10 @@ export function createSynchronizer({ cache, marks, storage, clock }: Synchronize
       if (runId === latestRunId) lastStartedAt = -Infinity;
     }
   }
+
+  marks.onReadConfirmed(() => {
+    if (needsRecount()) void refreshData();
+  });
 
   return {
     refreshData,

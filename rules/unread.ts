@@ -28,3 +28,11 @@ export function applyReadMarks(summary: Top<Thread>, mailbox: Mailbox, marks: Re
     .reduce((sum, [, mark]) => sum + mark.readCount, 0);
   return { items, count: sumUnread(items) + Math.max(0, unlistedCount - unlistedReadCount) };
 }
+
+/** A summary does not show whether it already reflects a confirmed mark for a thread that it does not list. */
+export function isUnreadCountEstimated(summaries: Record<Mailbox, Top<Thread>>, marks: ReadMarks): boolean {
+  return Object.values(marks).some(
+    ({ state, mailbox }) =>
+      state === 'confirmed' && summaries[mailbox].count > sumUnread(summaries[mailbox].items),
+  );
+}

@@ -51,10 +51,10 @@ export function createQueryRecords(
       const text = serializeRecord(data);
       const storedText = storage.get(DATA_PREFIX + queryId);
       if (storedText === null) evictOldest();
-      tryWrite(() => {
-        if (text !== storedText) storage.set(DATA_PREFIX + queryId, text);
-        storage.set(TIME_PREFIX + queryId, String(updatedAt));
-      });
+      const isStored = text === storedText || tryWrite(() => storage.set(DATA_PREFIX + queryId, text));
+      // After a restart, the outdated copy would be taken for the current one.
+      if (!isStored) return removeData(queryId);
+      tryWrite(() => storage.set(TIME_PREFIX + queryId, String(updatedAt)));
     },
   };
 }
