@@ -40,7 +40,8 @@ export interface Dispatcher {
 
 interface Backoff {
   startedAt: number;
-  retryAfterMs: number;
+  /** How long a flush leaves the backoff in force. */
+  minimumMs: number;
   cancelTimer(): void;
 }
 
@@ -114,13 +115,14 @@ export function createDispatcher(entries: EntryStore, dependencies: DispatcherDe
       backoffs.delete(key);
       dispatchTasks();
     };
-    const cancelTimer = clock.setTimeout(endBackoff, retryAfterMs + computeBackoffMs(failureCount));
-    backoffs.set(key, { startedAt: clock.now(), retryAfterMs, cancelTimer });
+    const delayMs = retryAfterMs + computeBackoffMs(failureCount);
+    const cancelTimer = clock.setTimeout(endBackoff, delayMs);
+    backoffs.set(key, { startedAt: clock.now(), minimumMs: retryAfterMs > 0 ? delayMs : 0, cancelTimer });
   }
 
   function flushTasks(): void {
     for (const [key, backoff] of backoffs) {
-      if (!hasElapsed(backoff.startedAt, backoff.retryAfterMs, clock.now())) continue;
+      if (!hasElapsed(backoff.startedAt, backoff.minimumMs, clock.now())) continue;
       backoff.cancelTimer();
       backoffs.delete(key);
     }
