@@ -53,14 +53,16 @@ export function createFeedbackQueue({ ports, agency, secrets }: Environment): Fe
     return outbox;
   }
 
+  async function openOrCreateQueue(): Promise<Outbox> {
+    return openQueue((await secrets.readFeedbackDatabase()) ?? (await secrets.createFeedbackDatabase()));
+  }
+
   return {
     store,
     openQueue: async (secret) => store.getState().outbox ?? openQueue(secret),
     submitFeedback: (draftId, { rating, text }) =>
       enqueueTask(async () => {
-        const outbox =
-          store.getState().outbox ??
-          (await lifetime.runTracked(async () => openQueue(await secrets.createFeedbackDatabase())));
+        const outbox = store.getState().outbox ?? (await lifetime.runTracked(openOrCreateQueue));
         const feedback = {
           rating: rating === '' ? undefined : Number(rating),
           text,

@@ -38,6 +38,13 @@ export function createSessionController(
   const store = createStore<SessionState>(() => ({ phase: 'starting', client: null, pendingTarget: null }));
   // Transitions never overlap, so a sign-in cannot write while a wipe is still deleting.
   const enqueueTransition = createTaskQueue();
+  // Stands in for the stored wipe marker, which a full disk can reject.
+  let isWipePending = false;
+  let signOutCount = 0;
+
+  function discardSession({ refreshToken }: Session): Promise<void> {
+    return revokeSession(anonymousHttp, refreshToken).catch(ignoreError);
+  }
 
   async function activateClient(account: Account, session: Session, isNewSession: boolean): Promise<void> {
     const client = await openClient(environment, account, session, expireSession);
@@ -73,23 +80,29 @@ export function createSessionController(
       await wipeDevice(ports);
     } catch (error) {
       // Nobody may sign in before `restoreSession` has finished the wipe.
+      isWipePending = true;
       store.setState({ phase: 'storageUnavailable' });
       throw error;
     }
   }
 
   async function loadStoredSession(): Promise<void> {
-    if (await isWipeRequired(ports)) await wipeDevice(ports);
+    if (isWipePending || (await isWipeRequired(ports))) await wipeDevice(ports);
+    isWipePending = false;
     const [account, session, feedbackDatabase] = await Promise.all([
       secrets.readAccount(),
       secrets.readSession(),
       secrets.readFeedbackDatabase(),
     ]);
-    if (feedbackDatabase) await feedback.openQueue(feedbackDatabase);
+    // Feedback that cannot be opened must not keep a client from the app.
+    if (feedbackDatabase) await feedback.openQueue(feedbackDatabase).catch(ignoreError);
     if (account && session?.clientId === account.clientId) return activateClient(account, session, false);
 
-    // Without the account's keys, whatever data is left can never be read again.
-    if (!account) await deleteClientData(ports, feedbackDatabase ? [feedbackDatabase.id] : []);
+    if (!account) {
+      // Without the account's keys, the data can never be read again and the tokens have no owner.
+      await secrets.removeSession();
+      await deleteClientData(ports, feedbackDatabase ? [feedbackDatabase.id] : []);
+    }
     await ports.temporaryFiles.deleteAll();
     store.setState({ phase: account ? 'expired' : 'signedOut' });
   }
@@ -97,9 +110,11 @@ export function createSessionController(
   async function adoptSession(session: Session, username: string): Promise<void> {
     const { client } = store.getState();
     if (client) {
+      const previousSession = client.tokens.getSession();
       await client.tokens.replaceSession(session);
       client.lock.unlock();
-      void client.pushRegistration.enableNotifications();
+      // Revoking a session also drops the phone's push registration.
+      void discardSession(previousSession).then(client.pushRegistration.enableNotifications);
       return;
     }
     const storedAccount = await secrets.readAccount();
@@ -118,12 +133,13 @@ export function createSessionController(
         await loadStoredSession().catch(() => store.setState({ phase: 'storageUnavailable' }));
       }),
     async signIn(credentials, confirmWipe) {
+      const previousSignOutCount = signOutCount;
       const session = await createSession(anonymousHttp, credentials);
       await enqueueTransition(async () => {
-        const owner = await secrets.readAccount();
+        if (signOutCount !== previousSignOutCount) return void discardSession(session);
+        const owner = store.getState().client?.account ?? (await secrets.readAccount());
         if (owner && owner.clientId !== session.clientId) {
-          if (!(await confirmWipe()))
-            return void revokeSession(anonymousHttp, session.refreshToken).catch(ignoreError);
+          if (!(await confirmWipe())) return void discardSession(session);
           await wipeEverything();
         }
         await adoptSession(session, credentials.username);
@@ -132,7 +148,8 @@ export function createSessionController(
     signOut: () =>
       enqueueTransition(async () => {
         const session = store.getState().client?.tokens.getSession();
-        if (session) revokeSession(anonymousHttp, session.refreshToken).catch(ignoreError);
+        if (session) void discardSession(session);
+        signOutCount += 1;
         await wipeEverything().catch(ignoreError);
       }),
   };
