@@ -1,5 +1,6 @@
 import type { LocalNotification } from '@/ports/notifications.port';
 import { appointmentsResource, uploadRequestsResource } from '@/queries/resources';
+import type { TargetType } from '@/rules/notification-targets';
 import { isSent } from '@/rules/outbox-status';
 import { planReminders } from '@/rules/reminders';
 import { createTaskQueue, ignoreError } from '@/store/task-queue';
@@ -21,12 +22,20 @@ function planNotifications(
   });
   return reminders.map(({ kind, fireAt, target }) => ({
     // Holds everything that can change, so that comparing identifiers finds each outdated notification.
-    identifier: [kind, target.id, fireAt, i18n.language].join('.'),
+    identifier: [target.type, kind, target.id, fireAt, i18n.language].join('.'),
     title: i18n.t(`reminders.${kind}`),
     body: i18n.t(kind === 'unsent' ? 'reminders.unsentBody' : 'reminders.body'),
     fireAt,
     target,
   }));
+}
+
+/** A list that is not cached is unknown, not empty, so its reminders stay until it is fetched. */
+function listUnknownTargetTypes({ cache }: Client): TargetType[] {
+  const types: TargetType[] = [];
+  if (!cache.hasData(appointmentsResource)) types.push('appointment');
+  if (!cache.hasData(uploadRequestsResource)) types.push('uploadRequest');
+  return types;
 }
 
 /** Returns a function that brings the phone's scheduled notifications in line with the client's data. */
@@ -39,7 +48,9 @@ export function createReminderScheduler(environment: Environment, client: Client
     isQueued = false;
     const planned = planNotifications(environment, client);
     const scheduledIdentifiers = await notifications.listScheduledIdentifiers();
+    const unknownTypes = listUnknownTargetTypes(client);
     for (const identifier of scheduledIdentifiers) {
+      if (unknownTypes.some((type) => identifier.startsWith(`${type}.`))) continue;
       if (!planned.some((plan) => plan.identifier === identifier)) await notifications.cancel(identifier);
     }
     if (client.outbox.store.getState().entries.every(isSent)) await notifications.dismissByType('unsent');
