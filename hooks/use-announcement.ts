@@ -1,12 +1,15 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useIsConcealed } from './use-lock';
 import { usePorts } from './use-runtime';
 
-/** Has the screen reader speak `text` whenever it changes. */
+/** Has the screen reader speak `text` once each time it changes. */
 export function useAnnouncement(text: string | undefined): void {
   const { accessibility } = usePorts();
   const isConcealed = useIsConcealed();
+  const announcedText = useRef<string>(undefined);
   useEffect(() => {
-    if (text && !isConcealed) accessibility.announce(text);
+    if (isConcealed || text === announcedText.current) return;
+    announcedText.current = text;
+    if (text) accessibility.announce(text);
   }, [accessibility, text, isConcealed]);
 }

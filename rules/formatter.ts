@@ -10,6 +10,7 @@ import { addDays, countDaysBetween, getZonedDate } from './time';
 
 const KILOBYTE = 1000;
 const MEGABYTE = 1000 * KILOBYTE;
+const YEARLESS_DATE_DAYS = 180;
 const ANY_MONDAY = '2024-01-01';
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const FIRST_STRONG_ISOLATE = '\u2068';
@@ -70,8 +71,9 @@ export function createFormatter(i18n: I18n, language: Language, agency: Agency):
     },
     formatRelativeDate(date, today) {
       if (date === today) return t('time.today');
-      if (countDaysBetween(date, today) === 1) return t('time.yesterday');
-      return formatter.formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'shortDate');
+      const ageInDays = countDaysBetween(date, today);
+      if (ageInDays === 1) return t('time.yesterday');
+      return formatter.formatDate(date, ageInDays < YEARLESS_DATE_DAYS ? 'dayMonth' : 'shortDate');
     },
     formatRelativeDateTime: (instant, today) =>
       t('time.dateAndTime', {

@@ -1,7 +1,11 @@
 import { z } from 'zod/v3';
 import { MAX_BODY_LENGTH, MAX_SUBJECT_LENGTH } from '@/constants/limits';
-import { MAILBOXES } from '@/types/mail.type';
+import { MAILBOXES, mailboxSchema, type Mailbox } from '@/types/mail.type';
 import { createChoice, createMessage, createRequiredText } from './text.schema';
+
+export function parseMailbox(value: unknown): Mailbox {
+  return mailboxSchema.catch('benefits').parse(value);
+}
 
 export const replyFormSchema = z.object({ body: createRequiredText(MAX_BODY_LENGTH, 'validation.body') });
 

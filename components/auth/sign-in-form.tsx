@@ -47,6 +47,7 @@ export function SignInForm({ storedUsername }: { storedUsername?: string }): Rea
           label={t('signIn.username')}
           autoComplete="username"
           enterKeyHint="next"
+          submitBehavior="submit"
           onSubmitEditing={() => setFocus('password')}
         />
       )}

@@ -17,16 +17,16 @@ import { PagesPanel } from './pages-panel';
 import { SourceTiles } from './source-tiles';
 import { StoredImage } from './stored-image';
 
-const THUMBNAIL_SIZE = 56;
+const THUMBNAIL_WIDTH = 48;
 
 function DraftFileRow({ file, onRemove }: { file: StoredFile; onRemove(): void }): ReactNode {
   const { t } = useTranslation();
   const { id, fileName, mimeType, needsPassword } = file;
   const thumbnail =
     mimeType === 'application/pdf' ? (
-      <GlyphTile icon="file-text" tone="accent" size={THUMBNAIL_SIZE} />
+      <GlyphTile icon="file-text" tone="accent" size={THUMBNAIL_WIDTH} />
     ) : (
-      <StoredImage fileId={id} label={t('files.preview', { fileName })} size={THUMBNAIL_SIZE} />
+      <StoredImage fileId={id} label={t('files.preview', { fileName })} width={THUMBNAIL_WIDTH} />
     );
   return (
     <FileRow
@@ -67,7 +67,7 @@ export function FilesField({ draft, label }: { draft: DraftBinding; label: strin
       {files.map((file) => (
         <DraftFileRow key={file.id} file={file} onRemove={() => removeFile(file.id)} />
       ))}
-      <PagesPanel draftKey={draftKey} draftFiles={draftFiles} />
+      <PagesPanel draftFiles={draftFiles} />
       <IntakeNotices draftKey={draftKey} />
     </Column>
   );

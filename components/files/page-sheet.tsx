@@ -3,24 +3,24 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/action-button';
 import { Sheet } from '@/components/ui/sheet';
 import { Row } from '@/components/ui/stack';
+import { useAfterTransition } from '@/hooks/use-after-transition';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import type { DraftFiles } from '@/hooks/use-draft-files';
-import { IntakeNotices } from './intake-notices';
 import { StoredImage } from './stored-image';
 
 interface PageSheetProps {
-  draftKey: string;
   draftFiles: DraftFiles;
   pageIndex: number;
   onChangeIndex(pageIndex: number | null): void;
 }
 
 /** One page, large, with everything that can be done to it. */
-export function PageSheet({ draftKey, draftFiles, pageIndex, onChangeIndex }: PageSheetProps): ReactNode {
+export function PageSheet({ draftFiles, pageIndex, onChangeIndex }: PageSheetProps): ReactNode {
   const { t } = useTranslation();
   const { pages, rotatePage, pickPages, movePage, removePage } = draftFiles;
   const page = pages[pageIndex];
   const title = t('viewer.pageOf', { current: pageIndex + 1, max: pages.length });
+  const runAfterTransition = useAfterTransition();
   useAnnouncement(title);
   if (!page) return null;
 
@@ -34,11 +34,16 @@ export function PageSheet({ draftKey, draftFiles, pageIndex, onChangeIndex }: Pa
     removePage(pageId);
   }
 
+  // On iOS, a sheet that hides while the camera is open above it would dismiss the camera.
+  function closeAndRetake(pageId: string): void {
+    onChangeIndex(null);
+    runAfterTransition(() => pickPages('camera', pageId));
+  }
+
   const button = { variant: 'secondary', isCompact: true } as const;
   return (
     <Sheet isOpen title={title} onClose={() => onChangeIndex(null)}>
-      <StoredImage key={page.id} fileId={page.id} label={title} size="100%" rotation={page.rotation} />
-      <IntakeNotices draftKey={draftKey} />
+      <StoredImage key={page.id} fileId={page.id} label={title} width="100%" rotation={page.rotation} />
       <Row>
         <ActionButton
           {...button}
@@ -50,7 +55,7 @@ export function PageSheet({ draftKey, draftFiles, pageIndex, onChangeIndex }: Pa
           {...button}
           icon="camera"
           label={t('pages.retake')}
-          onPress={() => pickPages('camera', page.id)}
+          onPress={() => closeAndRetake(page.id)}
         />
         <ActionButton
           {...button}

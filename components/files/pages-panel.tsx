@@ -11,16 +11,10 @@ import type { DraftFiles } from '@/hooks/use-draft-files';
 import { PageSheet } from './page-sheet';
 import { StoredImage } from './stored-image';
 
-const THUMBNAIL_SIZE = 74;
+const THUMBNAIL_WIDTH = 74;
 
 /** Collects the pages of a long document and joins them into one PDF. */
-export function PagesPanel({
-  draftKey,
-  draftFiles,
-}: {
-  draftKey: string;
-  draftFiles: DraftFiles;
-}): ReactNode {
+export function PagesPanel({ draftFiles }: { draftFiles: DraftFiles }): ReactNode {
   const { t } = useTranslation();
   const { pages, pickPages, joinPages } = draftFiles;
   const [isExpanded, setIsExpanded] = useState(false);
@@ -37,7 +31,7 @@ export function PagesPanel({
             const label = t('viewer.pageOf', { current: index + 1, max: pages.length });
             return (
               <Touchable key={id} label={label} onPress={() => setOpenIndex(index)}>
-                <StoredImage fileId={id} label={label} size={THUMBNAIL_SIZE} rotation={rotation} />
+                <StoredImage fileId={id} label={label} width={THUMBNAIL_WIDTH} rotation={rotation} />
                 <AppText variant="caption" isSecondary isCentered>
                   {index + 1}
                 </AppText>
@@ -66,12 +60,7 @@ export function PagesPanel({
         />
       )}
       {openIndex !== null && (
-        <PageSheet
-          draftKey={draftKey}
-          draftFiles={draftFiles}
-          pageIndex={openIndex}
-          onChangeIndex={setOpenIndex}
-        />
+        <PageSheet draftFiles={draftFiles} pageIndex={openIndex} onChangeIndex={setOpenIndex} />
       )}
     </Panel>
   );

@@ -1,21 +1,23 @@
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View, type DimensionValue } from 'react-native';
-import { RADIUS } from '@/constants/layout';
+import { SPACE } from '@/constants/layout';
 import { usePalette } from '@/hooks/use-display';
 import { useStoredFileCopy } from '@/hooks/use-temporary-file';
+
+const ASPECT_RATIO = 3 / 4;
+const HALF_TURN = 180;
 
 interface StoredImageProps {
   fileId: string;
   label: string;
-  /** The side of a square, which fits the image at every rotation. */
-  size: DimensionValue;
+  width: DimensionValue;
   rotation?: number;
 }
 
-export function StoredImage({ fileId, label, size, rotation = 0 }: StoredImageProps): ReactNode {
+export function StoredImage({ fileId, label, width, rotation = 0 }: StoredImageProps): ReactNode {
   const uri = useStoredFileCopy(fileId).data?.uri;
   return (
-    <View style={[styles.frame, { width: size, backgroundColor: usePalette().inset }]}>
+    <View style={[styles.frame, { width, backgroundColor: usePalette().inset }]}>
       {uri !== undefined && (
         <Image
           accessible
@@ -24,7 +26,10 @@ export function StoredImage({ fileId, label, size, rotation = 0 }: StoredImagePr
           resizeMode="contain"
           // Android would otherwise keep each full-size bitmap in memory.
           resizeMethod="resize"
-          style={[styles.image, { transform: [{ rotate: `${rotation}deg` }] }]}
+          style={[
+            rotation % HALF_TURN === 0 ? styles.upright : styles.sideways,
+            { transform: [{ rotate: `${rotation}deg` }] },
+          ]}
         />
       )}
     </View>
@@ -32,6 +37,14 @@ export function StoredImage({ fileId, label, size, rotation = 0 }: StoredImagePr
 }
 
 const styles = StyleSheet.create({
-  frame: { aspectRatio: 1, borderRadius: RADIUS.field, overflow: 'hidden' },
-  image: { width: '100%', height: '100%' },
+  frame: {
+    aspectRatio: ASPECT_RATIO,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: SPACE.sm,
+    overflow: 'hidden',
+  },
+  upright: { width: '100%', height: '100%' },
+  // The frame's sides swapped, so that the image fills the frame after a quarter turn.
+  sideways: { width: `${100 / ASPECT_RATIO}%`, height: `${100 * ASPECT_RATIO}%` },
 });

@@ -15,12 +15,12 @@ import { useEntry } from '@/hooks/use-outbox';
 import { useAgency } from '@/hooks/use-runtime';
 import { useSendForm } from '@/hooks/use-send-form';
 import { MAILBOXES } from '@/types/mail.type';
-import { newThreadFormSchema } from '@/validation/mail.schema';
+import { newThreadFormSchema, parseMailbox } from '@/validation/mail.schema';
 import { MAILBOX_TONES } from './thread-row';
 
 export type ComposeParams = NonNullable<Parameters<typeof ROUTES.compose>[0]>;
 
-export function ComposeForm({ entryId, reference, mailbox: initialMailbox = '' }: ComposeParams): ReactNode {
+export function ComposeForm({ entryId, reference, mailbox: initialMailbox }: ComposeParams): ReactNode {
   const { t, localizeText, isolateNumber } = useFormatter();
   const agencyFormatter = useAgencyFormatter();
   const { topics, templateTopics } = useAgency();
@@ -43,14 +43,13 @@ export function ComposeForm({ entryId, reference, mailbox: initialMailbox = '' }
           subject: agencyFormatter.t('templates.receiptQuestion', { reference }),
           body: '',
         }
-      : { mailbox: initialMailbox, topic: '', subject: '', body: '' },
+      : { mailbox: parseMailbox(initialMailbox), topic: '', subject: '', body: '' },
     createPayload: (values) =>
       editedReply ? { ...editedReply, body: values.body } : { kind: 'newThread', ...values, proposalId },
     onQueued: (queuedId) => (entryId ? goBack() : router.replace(ROUTES.thread(queuedId))),
   });
   const { control, setValue } = form;
-  const chosenMailbox = useWatch({ control, name: 'mailbox' });
-  const mailbox = MAILBOXES.find((name) => name === chosenMailbox);
+  const mailbox = parseMailbox(useWatch({ control, name: 'mailbox' }));
 
   return (
     <FormContent draft={draft} submitLabel={t('actions.send')}>
@@ -71,14 +70,12 @@ export function ComposeForm({ entryId, reference, mailbox: initialMailbox = '' }
               glyph: { icon: 'mail', tone: MAILBOX_TONES[value] },
             }))}
           />
-          {mailbox && (
-            <ChoiceField
-              control={control}
-              name="topic"
-              label={t('mail.topic')}
-              choices={topics[mailbox].map(({ id, label }) => ({ value: id, label: localizeText(label) }))}
-            />
-          )}
+          <ChoiceField
+            control={control}
+            name="topic"
+            label={t('mail.topic')}
+            choices={topics[mailbox].map(({ id, label }) => ({ value: id, label: localizeText(label) }))}
+          />
           <TextField control={control} name="subject" label={t('mail.subject')} limit={MAX_SUBJECT_LENGTH} />
         </>
       )}

@@ -79,6 +79,7 @@ function LoadedMessages({ thread, list, items }: MessageListProps & { items: Thr
       keyExtractor={getItemKey}
       initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
       refreshControl={useRefreshControl(list.refreshData)}
       ListHeaderComponent={
         <ContentColumn>

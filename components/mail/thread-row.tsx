@@ -31,6 +31,7 @@ export const ThreadRow = memo(function ThreadRow({ thread, today, layout }: Thre
       layout={layout}
       tile={<GlyphTile icon="mail" tone={isUnread ? MAILBOX_TONES[mailbox] : 'neutral'} />}
       title={subject}
+      titleWeight="regular"
       subtitle={layout === 'card' ? formatTopic(mailbox, topic) : t(`mail.mailboxes.${mailbox}`)}
       date={date === today ? formatTime(lastMessageAt) : formatRelativeDate(date, today)}
       dotLabel={isUnread ? t('mail.unread') : undefined}

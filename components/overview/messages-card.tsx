@@ -33,9 +33,12 @@ function MailboxCounter({ mailbox, count }: { mailbox: Mailbox; count: number })
       <AppText variant="caption" isSecondary>
         {name}
       </AppText>
-      <AppText variant="cardTitle" weight={count > 0 ? 'bold' : 'regular'}>
-        {countText}
-      </AppText>
+      <Row gap="xs" style={styles.count}>
+        <AppText variant="page">{count}</AppText>
+        <AppText variant="caption" isSecondary>
+          {t('overview.unreadSuffix')}
+        </AppText>
+      </Row>
     </Touchable>
   );
 }
@@ -78,5 +81,6 @@ const styles = StyleSheet.create({
     borderStartWidth: 3,
     borderRadius: RADIUS.field,
   },
+  count: { alignItems: 'baseline', rowGap: 0 },
   fullWidth: { flexBasis: '100%' },
 });

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import FlashMessage from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -60,15 +60,29 @@ export function AppGate({ children }: { children: ReactNode }): ReactNode {
   const blockingScreen = useBlockingScreen(isLocked);
   const isBlocked = Boolean(blockingScreen);
 
+  // Android's Back button would otherwise close the hidden screens.
+  useEffect(() => {
+    if (!isBlocked || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isBlocked]);
+
   return (
     <View role="main" style={styles.fill}>
-      <View aria-hidden={isBlocked} style={[styles.fill, { display: isBlocked ? 'none' : 'flex' }]}>
+      <View collapsable={false} aria-hidden={isBlocked} style={[styles.fill, isBlocked && styles.hidden]}>
         <ConcealedContext value={isBlocked || !isForeground}>
           <PromptProvider>{children}</PromptProvider>
         </ConcealedContext>
         <FlashMessage position="top" floating statusBarHeight={insets.top} animated={!isMotionReduced} />
       </View>
-      {isBlocked && <PromptProvider>{blockingScreen}</PromptProvider>}
+      {isBlocked && (
+        <View style={StyleSheet.absoluteFill}>
+          <PromptProvider>{blockingScreen}</PromptProvider>
+        </View>
+      )}
       {!isBlocked && !isForeground && (
         <View style={StyleSheet.absoluteFill}>
           <GradientScreen icon="briefcase" title={appName} />
@@ -78,4 +92,8 @@ export function AppGate({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // `display: 'none'` would destroy the native views on iOS, and with them scroll offsets and carets.
+  hidden: { opacity: 0, pointerEvents: 'none' },
+});

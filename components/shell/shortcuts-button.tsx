@@ -9,6 +9,7 @@ import { TileGrid } from '@/components/ui/tile-grid';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SHORTCUTS_BUTTON_SIZE, SPACE } from '@/constants/layout';
 import { ROUTES } from '@/constants/routes';
+import { useAfterTransition } from '@/hooks/use-after-transition';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { usePalette } from '@/hooks/use-display';
 import { useLinks } from '@/hooks/use-links';
@@ -18,6 +19,7 @@ export function ShortcutsButton(): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { callHotline } = useLinks();
+  const runAfterTransition = useAfterTransition();
   const [sheet, triggerRef] = useDisclosure();
 
   function openRoute(route: string): void {
@@ -27,7 +29,7 @@ export function ShortcutsButton(): ReactNode {
 
   function closeAndCall(): void {
     sheet.onClose();
-    callHotline();
+    runAfterTransition(callHotline);
   }
 
   return (

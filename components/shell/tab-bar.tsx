@@ -12,6 +12,8 @@ import { useUnreadMail } from '@/hooks/use-mail';
 const MAX_BADGE_COUNT = 99;
 /** Below this text width, five labels no longer fit side by side. */
 const MIN_LABELLED_WIDTH = 320;
+/** Below this text width, a long label needs more than a fifth of the bar. */
+const MIN_EQUAL_TABS_WIDTH = 384;
 
 export const TABS = [
   { name: 'overview', icon: 'home' },
@@ -47,7 +49,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               label={joinLabelParts([t(`tabs.${name}`), count > 0 && t('mail.unreadCount', { count })])}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(name)}
-              style={[styles.tab, { borderColor: isSelected ? palette.accent : palette.page }]}
+              style={[
+                styles.tab,
+                textWidth >= MIN_EQUAL_TABS_WIDTH && styles.equalTab,
+                { borderColor: isSelected ? palette.accent : palette.page },
+              ]}
             >
               <View style={styles.glyph}>
                 <Icon name={icon} size={hasLabels ? 22 : 30} color={color} />
@@ -89,6 +95,7 @@ const styles = StyleSheet.create({
     gap: 2,
     borderTopWidth: 2,
   },
+  equalTab: { flexBasis: 0 },
   glyph: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   badge: { minWidth: 18, paddingHorizontal: SPACE.xs, paddingVertical: 1, borderRadius: RADIUS.full },
   cornerBadge: { position: 'absolute', top: -6, start: '50%', marginStart: SPACE.xs },

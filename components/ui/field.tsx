@@ -43,10 +43,11 @@ interface FieldProps {
   label?: string;
   hint?: string;
   errorText: string | undefined;
+  counter?: ReactNode;
   children: ReactNode;
 }
 
-export function Field({ label, hint, errorText, children }: FieldProps): ReactNode {
+export function Field({ label, hint, errorText, counter, children }: FieldProps): ReactNode {
   return (
     <View style={styles.field}>
       {label !== undefined && <AppText variant="label">{label}</AppText>}
@@ -56,12 +57,27 @@ export function Field({ label, hint, errorText, children }: FieldProps): ReactNo
         </AppText>
       )}
       {children}
-      <FieldError text={errorText} />
+      {(errorText !== undefined || counter) && (
+        <View style={styles.footer}>
+          <View style={styles.errorSlot}>
+            <FieldError text={errorText} />
+          </View>
+          {counter}
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACE.sm,
+  },
+  errorSlot: { flexGrow: 1, maxWidth: '100%' },
   error: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
 });

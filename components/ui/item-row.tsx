@@ -23,6 +23,8 @@ interface ItemRowProps {
   status?: Status;
   /** Shows a dot and a bold title. It is spoken first. */
   dotLabel?: string;
+  /** The title's weight without a dot. */
+  titleWeight?: 'regular' | 'semibold';
   action?: IconAction;
   onPress(): void;
 }
@@ -36,6 +38,7 @@ export function ItemRow({
   date,
   status,
   dotLabel,
+  titleWeight = 'semibold',
   action,
   onPress,
 }: ItemRowProps): ReactNode {
@@ -55,7 +58,7 @@ export function ItemRow({
       >
         {!isNarrow && tile}
         <View style={styles.texts}>
-          <AppText variant="label" weight={dotLabel ? 'bold' : 'semibold'}>
+          <AppText variant="label" weight={dotLabel ? 'bold' : titleWeight}>
             {title}
           </AppText>
           {Boolean(subtitle) && (

@@ -34,7 +34,7 @@ export function Outcome({ icon, tone, title, text }: OutcomeProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  outcome: { alignItems: 'center', gap: SPACE.sm, paddingTop: SPACE.xl },
+  outcome: { alignItems: 'center', gap: SPACE.sm, paddingTop: SPACE.xl, paddingBottom: SPACE.sm },
   halo: { padding: 14, borderRadius: RADIUS.full },
   disc: { padding: SPACE.lg, borderRadius: RADIUS.full },
 });

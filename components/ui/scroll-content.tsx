@@ -54,6 +54,7 @@ export function ScrollContent({ footer, onRefresh, isFocusable, children }: Scro
         ref={scrollRef}
         tabIndex={isFocusable ? 0 : undefined}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
         refreshControl={useRefreshControl(onRefresh)}
         contentContainerStyle={{ paddingBottom }}
       >

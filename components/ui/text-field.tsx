@@ -1,10 +1,19 @@
-import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import {
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { RADIUS, SPACE } from '@/constants/layout';
+import { Keyboard, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { SPACE } from '@/constants/layout';
 import { FONT_FAMILIES, TEXT_STYLES } from '@/constants/typography';
 import { useDisplay, usePalette } from '@/hooks/use-display';
+import { RevealViewContext } from '@/hooks/use-error-focus';
 import { AppText } from './app-text';
 import { Field, useErrorText, useFieldOutline } from './field';
 import { Icon, type IconName } from './icon';
@@ -28,14 +37,35 @@ export function TextBox({
   style,
   ...inputProps
 }: TextBoxProps): ReactNode {
-  const { palette, isRightToLeft } = useDisplay();
+  const { palette, isRightToLeft, colorScheme } = useDisplay();
+  const outline = useFieldOutline(hasError);
+  const [isFocused, setIsFocused] = useState(false);
+  const focusRing = isFocused && [
+    styles.focusRing,
+    { outlineColor: hasError ? outline.borderColor : palette.text },
+  ];
+  const boxRef = useRef<View>(null);
+  const revealView = useContext(RevealViewContext);
+
+  // iOS scrolls only single-line inputs out from behind the keyboard.
+  useEffect(() => {
+    if (!isFocused) return;
+    const revealBox = (): void => void (boxRef.current && revealView(boxRef.current));
+    if (Keyboard.isVisible()) revealBox();
+    const subscription = Keyboard.addListener('keyboardDidShow', revealBox);
+    return () => subscription.remove();
+  }, [isFocused, revealView]);
+
   return (
-    <View style={[styles.box, icon && styles.boxWithIcon, useFieldOutline(hasError)]}>
+    <View ref={boxRef} style={[styles.box, icon && styles.boxWithIcon, outline, focusRing]}>
       {icon && <Icon name={icon} />}
       <TextInput
         {...inputProps}
         aria-label={label}
         placeholderTextColor={palette.secondaryText}
+        keyboardAppearance={colorScheme}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         // Unlike Text, TextInput does not mirror its alignment.
         style={[
           styles.input,
@@ -72,7 +102,7 @@ export function TextField<Values extends FieldValues, Output>(
   const { t } = useTranslation();
   const palette = usePalette();
   const {
-    field: { ref: registerInput, value, onChange, onBlur },
+    field: { ref: registerInput, value, onChange },
     fieldState,
   } = useController({ control, name });
   const inputRef = useRef<TextInput>(null);
@@ -80,25 +110,29 @@ export function TextField<Values extends FieldValues, Output>(
   const length = String(value).trim().length;
   const errorText = useErrorText(length > limit ? 'validation.tooLong' : fieldState.error?.message, limit);
 
+  const counter = (!isCounterQuiet || length > limit * NEAR_LIMIT_RATIO) && (
+    <AppText
+      variant="caption"
+      color={length > limit ? palette.tones.danger.foreground : palette.secondaryText}
+    >
+      {t('common.countOfMax', { current: length, max: limit })}
+    </AppText>
+  );
+
   return (
-    <Field label={isLabelHidden ? undefined : props.label} hint={hint} errorText={errorText}>
+    <Field
+      label={isLabelHidden ? undefined : props.label}
+      hint={hint}
+      errorText={errorText}
+      counter={counter}
+    >
       <TextBox
         {...boxProps}
         ref={inputRef}
         value={value}
         onChangeText={onChange}
-        onBlur={onBlur}
         hasError={Boolean(errorText)}
       />
-      {(!isCounterQuiet || length > limit * NEAR_LIMIT_RATIO) && (
-        <AppText
-          variant="caption"
-          color={length > limit ? palette.tones.danger.foreground : palette.secondaryText}
-          style={styles.counter}
-        >
-          {t('common.countOfMax', { current: length, max: limit })}
-        </AppText>
-      )}
     </Field>
   );
 }
@@ -111,17 +145,19 @@ export function TextArea<Values extends FieldValues, Output>(
 
 const styles = StyleSheet.create({
   box: { flexDirection: 'row', alignItems: 'center' },
+  focusRing: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: -1 },
   boxWithIcon: { paddingStart: SPACE.md },
   input: {
     flex: 1,
     minWidth: 0,
     padding: SPACE.md,
-    borderRadius: RADIUS.field,
+    // The box around the input shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     fontSize: TEXT_STYLES.label.fontSize,
     fontFamily: FONT_FAMILIES.regular,
   },
   multiline: { textAlignVertical: 'top' },
   // The cap keeps the caret above the keyboard; longer text scrolls inside the field.
   area: { minHeight: 120, maxHeight: 220 },
-  counter: { alignSelf: 'flex-end' },
 });

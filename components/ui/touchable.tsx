@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -8,6 +9,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { MIN_TARGET_SIZE } from '@/constants/layout';
+import { useIsConcealed } from '@/hooks/use-lock';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   label: string;
@@ -20,7 +22,10 @@ export function Touchable({ label, role = 'button', style, ...pressableProps }: 
   return (
     <Pressable
       {...pressableProps}
-      role={role}
+      // iOS has no trait for a tab, and VoiceOver would read it as plain text.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
+      // A hardware keyboard must not reach controls beneath the lock screen.
+      focusable={!useIsConcealed()}
       aria-label={label}
       style={({ pressed }) => [styles.target, style, (pressed || pressableProps.disabled) && styles.dimmed]}
     />

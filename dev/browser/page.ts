@@ -18,6 +18,8 @@ export function preparePage(): void {
     div[style*='display: none']:is([aria-hidden='true'], :has(> [aria-hidden='true'])) {
       display: flex !important; visibility: hidden; position: absolute; inset: 0;
     }
+    /* Takes the screens beneath the lock out of the Tab order. */
+    main > [aria-hidden='true'] { visibility: hidden; }
     /* Phones mirror the alignment of Text. */
     [dir='rtl'] :not(input, textarea)[style*='text-align: left'] { text-align: right !important; }
     /* Phones scale text, but not icons. */

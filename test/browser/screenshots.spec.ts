@@ -8,7 +8,8 @@ for (const [variant, options] of Object.entries(VARIANTS)) {
     test.use(options);
     for (const [name, scene] of SCENES) {
       test(name, async ({ page, app, backend, phone }) => {
-        const saveScreenshot = (directory: string) => page.screenshot({ path: `screenshots/${directory}/${name}.png` });
+        const saveScreenshot = (directory: string) =>
+          page.screenshot({ path: `screenshots/${directory}/${name}.png` });
         await openScene(scene, { app, backend, phone });
         await saveScreenshot(variant);
         if (variant !== 'light') return;

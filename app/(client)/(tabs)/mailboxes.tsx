@@ -8,11 +8,11 @@ import { UnderlineTabs } from '@/components/ui/underline-tabs';
 import { ROUTES } from '@/constants/routes';
 import { useUnreadMail } from '@/hooks/use-mail';
 import { MAILBOXES } from '@/types/mail.type';
+import { parseMailbox } from '@/validation/mail.schema';
 
 export default function MailboxesScreen(): ReactNode {
   const { t } = useTranslation();
-  const params = useLocalSearchParams();
-  const mailbox = MAILBOXES.find((name) => name === params.mailbox) ?? 'benefits';
+  const mailbox = parseMailbox(useLocalSearchParams().mailbox);
   const unreadMail = useUnreadMail();
   const tabs = MAILBOXES.map((value) => {
     const count = unreadMail?.[value].count;

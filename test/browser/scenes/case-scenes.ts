@@ -4,7 +4,8 @@ import { TEST_LOGINS } from '@/dev/backend/test-logins';
 import { createRouteScene, type Scene } from './scene';
 
 const { empty, noConsent } = TEST_LOGINS;
-const LONG_TITLE = 'Arbeitsunfähigkeitsbescheinigung and the employer’s confirmation of your last three monthly payments';
+const LONG_TITLE =
+  'Arbeitsunfähigkeitsbescheinigung and the employer’s confirmation of your last three monthly payments';
 
 function createFirstLoadScene(failureMode: string, tabKey: string): Scene {
   return async ({ app, backend }) => {
@@ -12,7 +13,9 @@ function createFirstLoadScene(failureMode: string, tabKey: string): Scene {
     await app.page.goto('/sign-in');
     await app.submitCredentials();
     await app.selectTab(app.t(tabKey));
-    return failureMode === 'noAnswer' ? app.page.getByRole('progressbar') : app.getHeading(app.t('errors.loadTitle'));
+    return failureMode === 'noAnswer'
+      ? app.page.getByRole('progressbar')
+      : app.getHeading(app.t('errors.loadTitle'));
   };
 }
 
@@ -35,7 +38,11 @@ export const CASE_SCENES: Record<string, Scene> = {
   'mailboxes-loading': createFirstLoadScene('noAnswer', 'tabs.mailboxes'),
   'mailboxes-error': createFirstLoadScene('dropRequest', 'tabs.mailboxes'),
   appointments: createRouteScene('/appointments', 'Placement adviser'),
-  'appointments-empty': createRouteScene('/appointments', { key: 'appointments.periods.upcoming.emptyTitle' }, empty),
+  'appointments-empty': createRouteScene(
+    '/appointments',
+    { key: 'appointments.periods.upcoming.emptyTitle' },
+    empty,
+  ),
   appointment: createRouteScene('/appointments/appointment-office', 'Harbour Street'),
   'appointment-video': createRouteScene('/appointments/appointment-video', 'Training adviser'),
   'appointment-cancelled': createRouteScene('/appointments/appointment-cancelled', 'Careers coach'),
@@ -49,18 +56,33 @@ export const CASE_SCENES: Record<string, Scene> = {
   documents: createRouteScene('/documents', 'Latest payslip'),
   'documents-empty': createRouteScene('/documents', { key: 'documents.noRequestsTitle' }, empty),
   submitted: createRouteScene('/documents?area=submitted', 'Unemployment benefit'),
-  'submitted-empty': createRouteScene('/documents?area=submitted', { key: 'documents.noSubmissionsTitle' }, empty),
+  'submitted-empty': createRouteScene(
+    '/documents?area=submitted',
+    { key: 'documents.noSubmissionsTitle' },
+    empty,
+  ),
   decisions: createRouteScene('/documents?area=decisions', 'Decision on job'),
-  'decisions-no-consent': createRouteScene('/documents?area=decisions', { key: 'decisions.consentTitle' }, noConsent),
+  'decisions-no-consent': createRouteScene(
+    '/documents?area=decisions',
+    { key: 'decisions.consentTitle' },
+    noConsent,
+  ),
   receipt: createRouteScene('/receipt/change-address', 'Mill Lane'),
   more: createRouteScene('/more', '123A456789'),
   help: createRouteScene('/help', '123A456789'),
   'appearance-sheet': createMoreSheetScene('settings.appearance'),
   'sign-out-prompt': createMoreSheetScene('signOut.action'),
   async 'overview-long-texts'({ app, backend }) {
-    await backend.setServiceStatus({ notice: 'Our offices are closed on Monday. The hotline is open as usual.' });
+    await backend.setServiceStatus({
+      notice: 'Our offices are closed on Monday. The hotline is open as usual.',
+    });
     await backend.changeCase('POST', '/upload-requests', { title: LONG_TITLE, dueDate: '2026-01-05' });
-    await backend.changeCase('POST', '/messages', { mailbox: 'placement', topic: 'other', subject: LONG_TITLE, body: 'Text' });
+    await backend.changeCase('POST', '/messages', {
+      mailbox: 'placement',
+      topic: 'other',
+      subject: LONG_TITLE,
+      body: 'Text',
+    });
     await app.signIn();
     return app.getText('closed on Monday');
   },

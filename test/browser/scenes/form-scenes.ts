@@ -6,7 +6,10 @@ async function addPages({ app }: Drivers) {
   await app.signIn();
   await app.pressButton(/^Latest payslip/);
   await app.pressButton(app.t('pages.open'));
-  await app.pickFiles(app.t('pages.choose'), await Promise.all(['1.jpg', '2.jpg', '3.jpg'].map((name) => createImage(app.page, name))));
+  await app.pickFiles(
+    app.t('pages.choose'),
+    await Promise.all(['1.jpg', '2.jpg', '3.jpg'].map((name) => createImage(app.page, name))),
+  );
   return app.getButton(app.t('viewer.pageOf', { current: 2, max: 3 }));
 }
 
@@ -25,7 +28,9 @@ export const FORM_SCENES: Record<string, Scene> = {
   compose: createRouteScene('/compose?mailbox=benefits', { key: 'mail.subject' }),
   'report-types': createRouteScene('/report-change', { key: 'change.question' }),
   'no-note-yet': createRouteScene('/no-note-yet', { key: 'sickness.explanation' }),
-  'cannot-attend': createRouteScene('/cannot-attend/appointment-office?reason=ill', { key: 'absence.question' }),
+  'cannot-attend': createRouteScene('/cannot-attend/appointment-office?reason=ill', {
+    key: 'absence.question',
+  }),
   'answer-proposal': createRouteScene('/answer-proposal/proposal-warehouse', { key: 'proposals.question' }),
   'not-sent-empty': createRouteScene('/not-sent', { key: 'outbox.emptyTitle' }),
   pages: addPages,
@@ -66,7 +71,11 @@ export const FORM_SCENES: Record<string, Scene> = {
   },
   async upload({ app }) {
     await app.signIn();
-    await app.attachToRequest([await createImage(app.page, 'Photo 1.jpg'), await createPdf('Payslip December.pdf'), createFile('Contract.docx', 'PK')]);
+    await app.attachToRequest([
+      await createImage(app.page, 'Photo 1.jpg'),
+      await createPdf('Payslip December.pdf'),
+      createFile('Contract.docx', 'PK'),
+    ]);
     return app.page.getByRole('img');
   },
   async 'receipt-waiting'({ app, phone }) {

@@ -18,7 +18,10 @@ export const VISITOR_SCENES: Record<string, Scene> = {
     return app.page.getByRole('alert');
   },
   async 'sign-in-locked'({ app, backend }) {
-    await backend.addFailure('POST /auth/sign-in', 'status', { status: 423, message: 'Your account is locked.' });
+    await backend.addFailure('POST /auth/sign-in', 'status', {
+      status: 423,
+      message: 'Your account is locked.',
+    });
     await app.page.goto('/sign-in');
     await app.submitCredentials();
     return app.page.getByRole('alert');

@@ -2,6 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { createInstance } from 'i18next';
 import { TEST_LOGINS } from '@/dev/backend/test-logins';
 import { TRANSLATIONS } from '@/i18n/resources';
+import type { BackendDriver } from './backend-driver';
 
 type Name = string | RegExp;
 
@@ -15,7 +16,11 @@ export class AppDriver {
   ) {
     const lng = locale.slice(0, 2);
     const i18n = createInstance();
-    void i18n.init({ lng, resources: { [lng]: { translation: TRANSLATIONS[lng] } }, interpolation: { escapeValue: false } });
+    void i18n.init({
+      lng,
+      resources: { [lng]: { translation: TRANSLATIONS[lng] } },
+      interpolation: { escapeValue: false },
+    });
     this.t = i18n.t;
   }
 
@@ -73,10 +78,31 @@ export class AppDriver {
     await this.selectRadio(optionName);
   }
 
+  async chooseDate(date: string) {
+    await this.getByPrefix('button', 'Effective date').click();
+    await this.page.getByLabel('Effective date', { exact: true }).fill(date);
+    await this.pressButton('Use this date');
+  }
+
   async pickFiles(buttonName: Name, files) {
     const chooser = this.page.waitForEvent('filechooser');
     await this.pressButton(buttonName);
     await (await chooser).setFiles(files);
+  }
+
+  /** `shownName` differs from the file's name for a camera photo. */
+  async attachFile(buttonName: Name, file: { name: string }, shownName = file.name) {
+    await this.pickFiles(buttonName, file);
+    await expect(this.getGroup(shownName)).toBeVisible();
+  }
+
+  /** Resolves to the documents that the server received, with their bytes. */
+  async waitForReceipt(backend: BackendDriver) {
+    await expect(this.getHeading('The agency has it')).toBeVisible();
+    const documents = await backend.listCreated('documents');
+    return Promise.all(
+      documents.map(async (document) => ({ ...document, bytes: await backend.readDocument(document.id) })),
+    );
   }
 
   async downloadFile(buttonName: string) {
@@ -96,7 +122,9 @@ export class AppDriver {
     await this.page.goto('/sign-in');
     await this.submitCredentials(login);
     await expect(this.page.getByRole('region')).toHaveCount(5);
-    await this.page.waitForFunction(() => Object.keys(localStorage).some((key) => key.endsWith('listVersion.threads')));
+    await this.page.waitForFunction(() =>
+      Object.keys(localStorage).some((key) => key.endsWith('listVersion.threads')),
+    );
   }
 
   async signOut() {
@@ -129,15 +157,22 @@ export class AppDriver {
     await this.getField('Message').fill(body);
   }
 
+  async reportSickNote(photo: { name: string }) {
+    await this.openShortcut('Report a change');
+    await this.selectRadio('Sick note');
+    await this.attachFile('Take photo', photo, 'Photo 1.jpg');
+    await this.pressButton('Submit');
+  }
+
   /** Opens the payslip request and waits until each of `files` is accepted or refused. */
-  async attachToRequest(files: { name: string }[]) {
+  async attachToRequest(files: unknown[]) {
     await this.pressButton(/^Latest payslip/);
     await this.pickFiles(this.t('files.sources.documents'), files);
     await expect(this.page.getByRole('group').or(this.page.getByRole('alert'))).toHaveCount(files.length);
     await expect(this.page.getByRole('progressbar')).toHaveCount(0);
   }
 
-  async submitToRequest(files: { name: string }[]) {
+  async submitToRequest(files: unknown[]) {
     await this.attachToRequest(files);
     await this.pressButton(this.t('actions.submit'));
   }

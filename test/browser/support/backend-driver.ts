@@ -14,7 +14,11 @@ export class BackendDriver {
 
   private async sendControl(method: string, path: string, body?: object) {
     const headers = { 'Content-Type': 'application/json', Connection: 'close' };
-    const response = await fetch(`${this.url}/dev${path}`, { method, headers, body: body && JSON.stringify(body) });
+    const response = await fetch(`${this.url}/dev${path}`, {
+      method,
+      headers,
+      body: body && JSON.stringify(body),
+    });
     if (!response.ok) throw new Error(`${method} /dev${path}: ${response.status} ${await response.text()}`);
     return response;
   }
@@ -54,7 +58,9 @@ export class BackendDriver {
     return this.backend.state.requests.filter(({ method, path }) => routePattern.test(`${method} ${path}`));
   }
 
-  async waitForRequest(routePattern: RegExp) {
-    await expect.poll(() => this.listRequests(routePattern)).not.toHaveLength(0);
+  async waitForResponse(routePattern: RegExp) {
+    await expect
+      .poll(() => this.listRequests(routePattern).filter(({ status }) => status !== null))
+      .not.toHaveLength(0);
   }
 }

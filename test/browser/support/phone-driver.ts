@@ -54,6 +54,9 @@ export class PhoneDriver {
     const findNotification = async () =>
       (await this.getState()).deliveredNotifications.findLast(({ target }) => target.type === targetType);
     await expect.poll(findNotification).toBeDefined();
-    await this.page.evaluate((identifier) => window.standInDevice.tapNotification(identifier), (await findNotification()).identifier);
+    await this.page.evaluate(
+      (identifier) => window.standInDevice.tapNotification(identifier),
+      (await findNotification()).identifier,
+    );
   }
 }

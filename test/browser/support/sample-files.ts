@@ -17,10 +17,17 @@ export async function createPdf(name: string, sizeBytes = 2000) {
 }
 
 /** A page of text lines with a red square in its top left corner. */
-export async function createImage(page: Page, name: string, { width = 600, height = 800, type = 'image/jpeg' } = {}) {
+export async function createImage(
+  page: Page,
+  name: string,
+  { width = 600, height = 800, type = 'image/jpeg' } = {},
+) {
   const dataUrl = await page.evaluate(
     (image) => {
-      const canvas = Object.assign(document.createElement('canvas'), { width: image.width, height: image.height });
+      const canvas = Object.assign(document.createElement('canvas'), {
+        width: image.width,
+        height: image.height,
+      });
       const context = canvas.getContext('2d');
       context.scale(image.width / 600, image.height / 800);
       context.fillStyle = '#f4f1ea';
@@ -40,20 +47,40 @@ export async function createImage(page: Page, name: string, { width = 600, heigh
 
 /** Inserts an EXIF segment with `orientation` and a GPS latitude reference after the JPEG's start marker. */
 export function addExif(jpeg: Buffer, orientation: number) {
-  const tiff = ['4d4d002a00000008', '0002', `011200030000000100${orientation.toString(16).padStart(2, '0')}0000`, '882500040000000100000026', '00000000', '0001', '00010002000000024e000000', '00000000'];
+  const tiff = [
+    '4d4d002a00000008',
+    '0002',
+    `011200030000000100${orientation.toString(16).padStart(2, '0')}0000`,
+    '882500040000000100000026',
+    '00000000',
+    '0001',
+    '00010002000000024e000000',
+    '00000000',
+  ];
   const payload = Buffer.concat([Buffer.from('Exif\0\0'), Buffer.from(tiff.join(''), 'hex')]);
-  return Buffer.concat([jpeg.subarray(0, 2), Buffer.from([0xff, 0xe1, 0, payload.length + 2]), payload, jpeg.subarray(2)]);
+  return Buffer.concat([
+    jpeg.subarray(0, 2),
+    Buffer.from([0xff, 0xe1, 0, payload.length + 2]),
+    payload,
+    jpeg.subarray(2),
+  ]);
 }
 
 /** Returns the dimensions, and the RGBA values of the image drawn on white at 16 by 16 pixels. */
 export function inspectImage(page: Page, bytes: Buffer) {
   return page.evaluate(async (base64) => {
-    const bitmap = await createImageBitmap(new Blob([Uint8Array.from(atob(base64), (character) => character.charCodeAt(0))]));
+    const bitmap = await createImageBitmap(
+      new Blob([Uint8Array.from(atob(base64), (character) => character.charCodeAt(0))]),
+    );
     const context = new OffscreenCanvas(16, 16).getContext('2d');
     context.fillStyle = '#ffffff';
     context.fillRect(0, 0, 16, 16);
     context.imageSmoothingQuality = 'high';
     context.drawImage(bitmap, 0, 0, 16, 16);
-    return { width: bitmap.width, height: bitmap.height, pixels: [...context.getImageData(0, 0, 16, 16).data] };
+    return {
+      width: bitmap.width,
+      height: bitmap.height,
+      pixels: [...context.getImageData(0, 0, 16, 16).data],
+    };
   }, bytes.toString('base64'));
 }
