@@ -9,7 +9,7 @@ const MAX_DATE = '9999-12-31';
 
 /** Selects the items with the lowest sort keys. */
 function selectTop<Item>(items: Item[], getSortKey: (item: Item) => number): Top<Item> {
-  const sortedItems = items.toSorted((first, second) => getSortKey(first) - getSortKey(second));
+  const sortedItems = [...items].sort((first, second) => getSortKey(first) - getSortKey(second));
   return { count: items.length, items: sortedItems.slice(0, OVERVIEW_ITEM_COUNT) };
 }
 
