@@ -12,6 +12,7 @@ const createPlatformProject = (platform) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  setupFiles: ['<rootDir>/test/app/support/hermes-built-ins.ts'],
   testMatch: ['<rootDir>/test/{app,native}/**/*.test.{ts,tsx}'],
 });
 
