@@ -38,6 +38,10 @@ interface OutboxDependencies extends DispatcherDependencies {
   createUuid(): string;
 }
 
+function clearRefusal(file: OutboxFile): OutboxFile {
+  return { ...file, refusal: null };
+}
+
 export function createOutbox(dependencies: OutboxDependencies): Outbox {
   const { storage, clock, createUuid } = dependencies;
   const entries = createEntryStore(storage);
@@ -95,9 +99,10 @@ export function createOutbox(dependencies: OutboxDependencies): Outbox {
       const entry = getEntry(entryId);
       if (entry.draftId === draftId) return;
       if (entry.pauseReason !== 'editing') throw new Error(`Entry ${entryId} is not paused for editing.`);
-      // An attachment that was not refused keeps its key, so that it is not uploaded twice.
+      // A file keeps its key unless it was conclusively refused, so that it is not uploaded twice.
+      const keptFiles = entry.files.filter((file) => !file.refusal || file.isUnconfirmed).map(clearRefusal);
       const updatedFiles = files.map(
-        (file) => entry.files.find(({ id, refusal }) => id === file.id && !refusal) ?? createFile(file),
+        (file) => keptFiles.find(({ id }) => id === file.id) ?? createFile(file),
       );
       queueEntry({ ...entry, ...createDelivery(), draftId, payload, files: updatedFiles });
     },
@@ -112,7 +117,7 @@ export function createOutbox(dependencies: OutboxDependencies): Outbox {
     },
     retryEntry(entryId) {
       const entry = getEntry(entryId);
-      queueEntry({ ...entry, refusal: null, files: entry.files.map((file) => ({ ...file, refusal: null })) });
+      queueEntry({ ...entry, refusal: null, files: entry.files.map(clearRefusal) });
     },
     discardEntry(entryId) {
       entries.removeEntry(entryId);

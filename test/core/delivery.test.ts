@@ -239,6 +239,20 @@ describe('editing', () => {
     expect(server.listReceivedBodies()).toEqual(['Edited']);
   });
 
+  test('an attachment that was refused after a lost response is not stored twice', async () => {
+    const { app, server, user } = await startSignedIn();
+    server.injectFailure({ route: 'POST /documents', mode: 'dropReply', count: 1 });
+    server.injectFailure({ route: 'POST /documents', mode: 'status', status: 400, count: 1 });
+    const entryId = await user.sendForm(createReply(), [createPdf('statement.pdf')]);
+    await app.advanceTime(MAX_RETRY_DELAY_MS);
+
+    user.editEntry(entryId, createReply('Edited'));
+    await app.waitUntilIdle();
+
+    expect(server.listReceivedBodies()).toEqual(['Edited']);
+    expect(server.listReceivedDocuments()).toHaveLength(1);
+  });
+
   test('an entry whose outcome is unknown cannot be edited, even after a restart', async () => {
     const { app, server, user } = await startSignedIn();
     server.injectFailure({ route: REPLY_ROUTE, mode: 'dropReply' });
