@@ -39,9 +39,16 @@ const DEVICE_LIBRARIES = {
   ],
   message: 'Device libraries are imported only in native/. Use a port.',
 };
-const BARREL_IMPORTS = ['zod', 'date-fns', 'date-fns/locale', '@expo/vector-icons'].map((name) => ({
+const BARREL_IMPORTS = [
+  'zod',
+  'date-fns',
+  'date-fns/locale',
+  'date-fns-tz',
+  'date-fns-tz/formatInTimeZone',
+  '@expo/vector-icons',
+].map((name) => ({
   name,
-  message: 'The package root adds several hundred kB of bytecode. Import a subpath.',
+  message: 'This import adds several hundred kB of bytecode. Use a narrower one.',
 }));
 const KIT_PRIMITIVES = {
   name: 'react-native',

@@ -1,5 +1,5 @@
 import { showMessage } from 'react-native-flash-message';
-import { TEXT_STYLES } from '@/constants/typography';
+import { FONT_FAMILIES, TEXT_VARIANTS } from '@/constants/typography';
 import { usePalette } from './use-display';
 import { usePorts } from './use-runtime';
 
@@ -7,12 +7,13 @@ import { usePorts } from './use-runtime';
 export function useToast(): (message: string) => void {
   const { accessibility } = usePorts();
   const palette = usePalette();
+  const { fontSize, lineHeight } = TEXT_VARIANTS.label;
   return (message) => {
     showMessage({
       message,
       backgroundColor: palette.text,
       color: palette.page,
-      titleStyle: TEXT_STYLES.label,
+      titleStyle: { fontFamily: FONT_FAMILIES.semibold, fontSize, lineHeight },
     });
     accessibility.announce(message);
   };

@@ -1,9 +1,11 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { WEEKDAYS, type Agency } from '@/types/agency.type';
+import { getZonedDate, getZonedTime } from './time';
 
 export function isHotlineOpen({ hotline, timeZone }: Agency, now: number): boolean {
-  const [date = '', isoWeekday, time = ''] = formatInTimeZone(now, timeZone, 'yyyy-MM-dd i HH:mm').split(' ');
-  const weekday = WEEKDAYS[Number(isoWeekday) - 1];
+  const date = getZonedDate(now, timeZone);
+  const time = getZonedTime(now, timeZone);
+  // getUTCDay counts from Sunday, which is the last of WEEKDAYS.
+  const weekday = WEEKDAYS.at(new Date(date).getUTCDay() - 1);
   if (!weekday || hotline.closedDates.includes(date)) return false;
   return hotline.hours.some(
     ({ days, opens, closes }) => days.includes(weekday) && opens <= time && time < closes,

@@ -15,8 +15,8 @@ export function getEntryTitle(formatter: Formatter, { payload }: OutboxEntry): s
   return 'subject' in payload ? payload.subject : getMatterTitle(formatter, payload);
 }
 
-export function describeRefusal({ t }: Formatter, { reason, message }: Refusal): string {
-  return reason === 'refused' && message ? message : t(`outbox.refusals.${reason}`);
+export function describeRefusal({ t, isolateName }: Formatter, { reason, message }: Refusal): string {
+  return reason === 'refused' && message ? isolateName(message) : t(`outbox.refusals.${reason}`);
 }
 
 function describeArrival({ t }: Formatter, entry: OutboxEntry): string {

@@ -1,4 +1,3 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { i18n as I18n, TFunction } from 'i18next';
@@ -6,13 +5,14 @@ import { isRightToLeft, type Language } from '@/i18n/languages';
 import { DATE_LOCALES } from '@/i18n/resources';
 import { WEEKDAYS, type Agency, type LocalizedText, type Weekday } from '@/types/agency.type';
 import type { Mailbox } from '@/types/mail.type';
-import { addDays, countDaysBetween, getZonedDate } from './time';
+import { addDays, countDaysBetween, getZonedDate, getZonedTime } from './time';
 
 const KILOBYTE = 1000;
 const MEGABYTE = 1000 * KILOBYTE;
 const YEARLESS_DATE_DAYS = 180;
 const ANY_MONDAY = '2024-01-01';
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
+const RIGHT_TO_LEFT_ISOLATE = '\u2067';
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_ISOLATE = '\u2069';
 
@@ -41,6 +41,8 @@ export interface Formatter {
   isolateNumber(text: string): string;
   /** Keeps a file name or other foreign text in its own direction inside right-to-left text. */
   isolateName(text: string): string;
+  /** Joins the present parts with a middle dot. Each keeps its own direction. */
+  joinFacts(parts: (string | false | null | undefined)[]): string;
 }
 
 export function createFormatter(i18n: I18n, language: Language, agency: Agency): Formatter {
@@ -55,7 +57,7 @@ export function createFormatter(i18n: I18n, language: Language, agency: Agency):
     language,
     getDate: (instant) => getZonedDate(instant, timeZone),
     formatDate: (date, pattern) => format(parseISO(date), t(`formats.${pattern}`), { locale }),
-    formatTime: (instant) => formatInTimeZone(new Date(instant), timeZone, 'HH:mm'),
+    formatTime: (instant) => getZonedTime(instant, timeZone),
     formatDateTime: (instant, pattern) =>
       t('time.dateAndTime', {
         date: formatter.formatDate(formatter.getDate(instant), pattern),
@@ -95,6 +97,11 @@ export function createFormatter(i18n: I18n, language: Language, agency: Agency):
     },
     isolateNumber: (text) => isolate(LEFT_TO_RIGHT_ISOLATE, text),
     isolateName: (text) => isolate(FIRST_STRONG_ISOLATE, text),
+    joinFacts: (parts) =>
+      isolate(
+        RIGHT_TO_LEFT_ISOLATE,
+        parts.flatMap((part) => (part ? formatter.isolateName(part) : [])).join(' · '),
+      ),
   };
   return formatter;
 }

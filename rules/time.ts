@@ -1,5 +1,6 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
+import { lightFormat } from 'date-fns/lightFormat';
 import { DAY_MS } from '@/constants/durations';
 
 /** A negative age means that the clock was set back, and counts as elapsed. */
@@ -10,7 +11,12 @@ export function hasElapsed(startedAt: number, durationMs: number, now: number): 
 
 /** Returns the YYYY-MM-DD date of `instant` in `timeZone`. */
 export function getZonedDate(instant: string | number, timeZone: string): string {
-  return formatInTimeZone(new Date(instant), timeZone, 'yyyy-MM-dd');
+  return lightFormat(toZonedTime(new Date(instant), timeZone), 'yyyy-MM-dd');
+}
+
+/** Returns the HH:mm time of `instant` in `timeZone`. */
+export function getZonedTime(instant: string | number, timeZone: string): string {
+  return lightFormat(toZonedTime(new Date(instant), timeZone), 'HH:mm');
 }
 
 /** Returns the epoch milliseconds of `date` (YYYY-MM-DD) at `time` (HH:mm) in `timeZone`. */

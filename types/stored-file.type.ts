@@ -10,7 +10,6 @@ export const storedFileSchema = z.object({
   needsPassword: z.boolean(),
 });
 export type StoredFile = z.infer<typeof storedFileSchema>;
-export type UploadMimeType = StoredFile['mimeType'];
 
 /** `rotation` is clockwise, in degrees. */
 export const scannedPageSchema = storedFileSchema.extend({ rotation: z.number() });

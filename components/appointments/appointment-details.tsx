@@ -25,7 +25,7 @@ interface AppointmentProps {
 }
 
 export function AppointmentHead({ appointment }: AppointmentProps): ReactNode {
-  const { t, getDate, formatDate, formatTime, formatLocalTime, isolateNumber } = useFormatter();
+  const { t, getDate, formatDate, formatTime, formatLocalTime, isolateNumber, joinFacts } = useFormatter();
   const { startsAt, endsAt, kind } = appointment;
   useMarkAppointmentSeen(appointment);
   const date = getDate(startsAt);
@@ -43,7 +43,7 @@ export function AppointmentHead({ appointment }: AppointmentProps): ReactNode {
       icon="calendar"
       tone="accent"
       title={formatDate(date, 'weekdayDate')}
-      subtitle={times.filter(Boolean).join(' · ')}
+      subtitle={joinFacts(times)}
       statuses={[
         { label: t(`appointments.kinds.${kind}`), tone: 'info', icon: KIND_ICONS[kind] },
         createStatePill(t, appointment),

@@ -45,7 +45,7 @@ export const AppointmentRow = memo(function AppointmentRow({
   isPast,
 }: AppointmentRowProps): ReactNode {
   const { isNarrow, formatter } = useDisplay();
-  const { t, getDate, formatDateTime, formatLocalTime } = formatter;
+  const { t, getDate, formatDateTime, formatLocalTime, joinFacts } = formatter;
   const { openDirections } = useLinks();
   const { id, startsAt, kind, contactRole, state } = appointment;
   const isInactive = Boolean(isPast) || state === 'cancelled';
@@ -59,13 +59,11 @@ export const AppointmentRow = memo(function AppointmentRow({
       // A narrow row has no tile to show the date.
       title={isNarrow ? fullTitle : formatDateTime(startsAt, 'weekday')}
       spokenTitle={fullTitle}
-      subtitle={[
+      subtitle={joinFacts([
         localTime && t('time.whereYouAre', { time: localTime }),
         t(`appointments.kinds.${kind}`),
         contactRole,
-      ]
-        .filter(Boolean)
-        .join(' · ')}
+      ])}
       status={createStatePill(t, appointment)}
       action={
         address

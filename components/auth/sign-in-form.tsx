@@ -6,6 +6,7 @@ import { HotlineRow } from '@/components/support/hotline-panel';
 import { ActionButton } from '@/components/ui/action-button';
 import { Notice } from '@/components/ui/notice';
 import { Panel } from '@/components/ui/panel';
+import { Revealed } from '@/components/ui/revealed';
 import { TextField } from '@/components/ui/text-field';
 import { MAX_CREDENTIAL_LENGTH } from '@/constants/limits';
 import { useSignIn } from '@/hooks/use-auth';
@@ -36,9 +37,11 @@ export function SignInForm({ storedUsername }: { storedUsername?: string }): Rea
   return (
     <Panel>
       {failure && (
-        <Notice tone="danger" icon={failure.isAccountLocked ? 'lock' : undefined} text={failure.text} />
+        <Revealed>
+          <Notice tone="danger" icon={failure.isAccountLocked ? 'lock' : undefined} text={failure.text} />
+          {failure.isAccountLocked && <HotlineRow />}
+        </Revealed>
       )}
-      {failure?.isAccountLocked && <HotlineRow />}
       {storedUsername === undefined && (
         <TextField
           {...CREDENTIAL_FIELD}

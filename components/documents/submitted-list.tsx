@@ -26,19 +26,17 @@ function ReceiptRow({
   title: string;
   today: string;
 }): ReactNode {
-  const { t, getDate, formatRelativeDate, isolateNumber } = useFormatter();
+  const { t, getDate, formatRelativeDate, isolateNumber, joinFacts } = useFormatter();
   const { id, referenceNo, receivedAt, files } = receipt;
   return (
     <ItemRow
       layout="card"
       tile={<GlyphTile icon="check-circle" tone="success" />}
       title={title}
-      subtitle={[
+      subtitle={joinFacts([
         referenceNo && isolateNumber(referenceNo),
         files.length > 0 && t('files.count', { count: files.length }),
-      ]
-        .filter(Boolean)
-        .join(' · ')}
+      ])}
       date={receivedAt ? formatRelativeDate(getDate(receivedAt), today) : undefined}
       onPress={() => router.navigate(ROUTES.receipt(id))}
     />

@@ -1,14 +1,12 @@
-import { useContext, useEffect, useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/app-text';
 import { Notice } from '@/components/ui/notice';
 import { ProgressBar } from '@/components/ui/progress-bar';
-import { Column } from '@/components/ui/stack';
+import { Revealed } from '@/components/ui/revealed';
 import { MAX_FILE_COUNT, MAX_PAGE_COUNT } from '@/constants/limits';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useFormatter } from '@/hooks/use-display';
 import { useIntakeStatus } from '@/hooks/use-draft-files';
-import { RevealViewContext } from '@/hooks/use-error-focus';
 import { useLinks } from '@/hooks/use-links';
 
 /** The progress and the problems of adding files to the draft under `draftKey`. */
@@ -19,42 +17,38 @@ export function IntakeNotices({ draftKey }: { draftKey: string }): ReactNode {
   const progressText = progress && t('files.preparing', { current: progress.index + 1, max: progress.count });
   useAnnouncement(progressText);
 
-  // A refusal below the visible area would let the user submit without noticing a missing file.
-  const hasProblem = rejections.length > 0 || pickerProblem !== undefined;
-  const revealView = useContext(RevealViewContext);
-  const viewRef = useRef<View>(null);
-  useEffect(() => {
-    if (hasProblem && viewRef.current) revealView(viewRef.current);
-  }, [hasProblem, revealView]);
-
-  if (!hasProblem && !progress) return null;
+  if (progress) {
+    return (
+      <Revealed key="progress">
+        <AppText isSecondary>{progressText}</AppText>
+        <ProgressBar label={t('files.title')} fraction={progress.index / progress.count} />
+      </Revealed>
+    );
+  }
+  if (rejections.length === 0 && !pickerProblem) return null;
   return (
-    <View ref={viewRef} collapsable={false}>
-      <Column gap="sm">
-        {progress && <AppText isSecondary>{progressText}</AppText>}
-        {progress && <ProgressBar label={t('files.title')} fraction={progress.index / progress.count} />}
-        {pickerProblem === 'cameraDenied' && (
-          <Notice
-            tone="danger"
-            icon="camera-off"
-            text={t('files.cameraDenied')}
-            actions={[{ label: t('actions.openSettings'), onPress: openSettings }]}
-          />
-        )}
-        {pickerProblem === 'failed' && <Notice tone="danger" text={t('files.pickerFailed')} />}
-        {rejections.map(({ fileName, reason, sizeBytes = 0 }, index) => (
-          <Notice
-            key={index}
-            tone="danger"
-            title={t('files.notAdded', { fileName: isolateName(fileName) })}
-            text={t(`files.rejections.${reason}`, {
-              size: formatSize(sizeBytes),
-              maxFiles: MAX_FILE_COUNT,
-              maxPages: MAX_PAGE_COUNT,
-            })}
-          />
-        ))}
-      </Column>
-    </View>
+    <Revealed>
+      {pickerProblem === 'cameraDenied' && (
+        <Notice
+          tone="danger"
+          icon="camera-off"
+          text={t('files.cameraDenied')}
+          actions={[{ label: t('actions.openSettings'), onPress: openSettings }]}
+        />
+      )}
+      {pickerProblem === 'failed' && <Notice tone="danger" text={t('files.pickerFailed')} />}
+      {rejections.map(({ fileName, reason, sizeBytes = 0 }, index) => (
+        <Notice
+          key={index}
+          tone="danger"
+          title={t('files.notAdded', { fileName: isolateName(fileName) })}
+          text={t(`files.rejections.${reason}`, {
+            size: formatSize(sizeBytes),
+            maxFiles: MAX_FILE_COUNT,
+            maxPages: MAX_PAGE_COUNT,
+          })}
+        />
+      ))}
+    </Revealed>
   );
 }

@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FilesField } from '@/components/files/files-field';
 import { InlineChoiceField } from '@/components/ui/choice-field';
+import { Revealed } from '@/components/ui/revealed';
 import { TextField } from '@/components/ui/text-field';
 import { MAX_NOTE_LENGTH } from '@/constants/limits';
 import { ROUTES } from '@/constants/routes';
@@ -77,11 +78,12 @@ export function TemplatedMessageForm<Choice extends string>(
         />
       )}
       {choice && (
-        <MessagePreview
-          key={choice}
-          mailbox={destination.mailbox}
-          createMessage={(formatter) => createMessage(formatter, choice, note)}
-        />
+        <Revealed key={choice}>
+          <MessagePreview
+            mailbox={destination.mailbox}
+            createMessage={(formatter) => createMessage(formatter, choice, note)}
+          />
+        </Revealed>
       )}
       <TextField
         multiline

@@ -88,7 +88,7 @@ export function ReplyBox({ thread, stableId }: { thread: Thread; stableId: strin
 }
 
 const styles = StyleSheet.create({
-  files: { flexGrow: 0, maxHeight: '70%', borderTopWidth: 1 },
+  files: { flexGrow: 0, maxHeight: '50%', borderTopWidth: 1 },
   filesContent: { paddingBottom: SPACE.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, marginStart: -SPACE.sm },
   field: { flex: 1 },

@@ -16,7 +16,7 @@ import { createEntryPill, EntryState } from './entry-status';
 
 export function UnsentCard({ entry }: { entry: OutboxEntry }): ReactNode {
   const formatter = useFormatter();
-  const { t, formatRelativeDateTime, formatDate } = formatter;
+  const { t, formatRelativeDateTime, formatDate, joinFacts } = formatter;
   const { today } = useNow();
   const { payload } = entry;
   const title = getEntryTitle(formatter, entry);
@@ -30,7 +30,7 @@ export function UnsentCard({ entry }: { entry: OutboxEntry }): ReactNode {
           <StatusPill {...createEntryPill(t, getEntryStatus(entry))} />
         </Row>
         <AppText variant="caption" isSecondary>
-          {`${t(`outbox.kinds.${payload.kind}`)} · ${formatRelativeDateTime(entry.createdAt, today)}`}
+          {joinFacts([t(`outbox.kinds.${payload.kind}`), formatRelativeDateTime(entry.createdAt, today)])}
         </AppText>
       </Column>
       {'body' in payload && <AppText selectable>{payload.body}</AppText>}

@@ -28,7 +28,7 @@ export function OverviewHeader({
   now,
   today,
 }: OverviewHeaderProps): ReactNode {
-  const { t, getDate, formatTime, formatRelativeDateTime, isolateName } = useFormatter();
+  const { t, getDate, formatTime, formatRelativeDateTime, joinFacts } = useFormatter();
   const { runAction, isRunning } = useExclusiveAction(refreshData);
   const time =
     getDate(updatedAt) === today ? formatTime(updatedAt) : formatRelativeDateTime(updatedAt, today);
@@ -40,7 +40,7 @@ export function OverviewHeader({
         </AppText>
         <AppText variant="caption" isSecondary>
           {data
-            ? `${isolateName(data.profile.displayName)} · ${t('stale.lastUpdated', { time })}`
+            ? joinFacts([data.profile.displayName, t('stale.lastUpdated', { time })])
             : t('tabs.overview')}
         </AppText>
       </View>

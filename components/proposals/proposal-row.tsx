@@ -29,14 +29,14 @@ export const ProposalRow = memo(function ProposalRow({
   today,
   layout,
 }: ProposalRowProps): ReactNode {
-  const { t, getDate, formatRelativeDate } = useFormatter();
+  const { t, getDate, formatRelativeDate, joinFacts } = useFormatter();
   const { isSeen, answerStatus } = useProposalState(proposal);
   return (
     <ItemRow
       layout={layout}
       tile={<GlyphTile icon="briefcase" tone="violet" />}
       title={proposal.jobTitle}
-      subtitle={`${proposal.employer} · ${proposal.place}`}
+      subtitle={joinFacts([proposal.employer, proposal.place])}
       date={formatRelativeDate(getDate(proposal.receivedAt), today)}
       dotLabel={isSeen ? undefined : t('proposals.new')}
       status={layout === 'card' ? createAnswerPill(t, answerStatus) : undefined}

@@ -28,7 +28,7 @@ import type { Receipt } from '@/rules/receipts';
 import type { OutboxEntry } from '@/types/outbox.type';
 
 function ReferenceNumber({ referenceNo }: { referenceNo: string }): ReactNode {
-  const { palette, isNarrow, formatter } = useDisplay();
+  const { palette, formatter } = useDisplay();
   const { t, isolateNumber } = formatter;
   const { copyText } = useExport();
   return (
@@ -37,7 +37,7 @@ function ReferenceNumber({ referenceNo }: { referenceNo: string }): ReactNode {
         {t('receipt.referenceNo')}
       </AppText>
       <Row gap="xs" style={styles.referenceRow}>
-        <AppText variant={isNarrow ? 'cardTitle' : 'reference'} color={palette.accent} selectable>
+        <AppText variant="reference" color={palette.accent} selectable>
           {isolateNumber(referenceNo)}
         </AppText>
         <IconButton icon="copy" label={t('receipt.copyReference')} onPress={() => copyText(referenceNo)} />

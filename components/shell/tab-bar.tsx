@@ -61,7 +61,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
                   <View
                     style={[
                       styles.badge,
-                      hasLabels && styles.cornerBadge,
+                      hasLabels ? styles.cornerBadge : styles.inlineBadge,
                       { backgroundColor: palette.accent },
                     ]}
                   >
@@ -98,5 +98,6 @@ const styles = StyleSheet.create({
   equalTab: { flexBasis: 0 },
   glyph: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   badge: { minWidth: 18, paddingHorizontal: SPACE.xs, paddingVertical: 1, borderRadius: RADIUS.full },
+  inlineBadge: { paddingHorizontal: SPACE.sm, marginStart: 2 },
   cornerBadge: { position: 'absolute', top: -6, start: '50%', marginStart: SPACE.xs },
 });

@@ -1,7 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { FONT_FAMILIES, TEXT_STYLES, type FontWeight, type TextVariant } from '@/constants/typography';
-import { usePalette } from '@/hooks/use-display';
+import {
+  FONT_FAMILIES,
+  NARROW_VARIANTS,
+  SYSTEM_FONT_WEIGHTS,
+  TEXT_VARIANTS,
+  type FontWeight,
+  type TextVariant,
+} from '@/constants/typography';
+import { useDisplay } from '@/hooks/use-display';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -20,18 +27,27 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactNode {
-  const palette = usePalette();
+  const { palette, isNarrow, isRightToLeft } = useDisplay();
+  const {
+    fontSize,
+    lineHeight,
+    weight: variantWeight,
+  } = TEXT_VARIANTS[(isNarrow && NARROW_VARIANTS[variant]) || variant];
+  const font = isRightToLeft
+    ? { fontWeight: SYSTEM_FONT_WEIGHTS[weight ?? variantWeight] }
+    : { fontFamily: FONT_FAMILIES[weight ?? variantWeight] };
   return (
     <Text
       {...textProps}
       android_hyphenationFrequency="normal"
       style={[
         styles.text,
-        variantStyles[variant],
-        weight && { fontFamily: FONT_FAMILIES[weight] },
-        // React Native mirrors 'left' in a right-to-left layout.
         {
+          ...font,
+          fontSize,
+          lineHeight,
           color: color ?? (isSecondary ? palette.secondaryText : palette.text),
+          // React Native mirrors 'left' in a right-to-left layout.
           textAlign: isCentered ? 'center' : 'left',
         },
         style,
@@ -40,5 +56,4 @@ export function AppText({
   );
 }
 
-const variantStyles = StyleSheet.create(TEXT_STYLES);
 const styles = StyleSheet.create({ text: { flexShrink: 1, maxWidth: '100%' } });

@@ -31,9 +31,11 @@ export function FileRow({
   children,
 }: FileRowProps): ReactNode {
   const { palette, formatter, isNarrow } = useDisplay();
-  const facts = [getFormatLabel(file.mimeType), formatter.formatSize(file.sizeBytes), detail]
-    .filter(Boolean)
-    .join(' · ');
+  const facts = formatter.joinFacts([
+    getFormatLabel(file.mimeType),
+    formatter.formatSize(file.sizeBytes),
+    detail,
+  ]);
   const icon = file.mimeType.startsWith('image/') ? 'image' : 'file-text';
   const content = (
     <>

@@ -39,7 +39,7 @@ export function GradientScreen({ icon, title, text, topAction, children }: Gradi
             <View style={[styles.mark, { backgroundColor: palette.onGradient }]}>
               <Icon name={icon} size={32} color={LIGHT_PALETTE.accent} />
             </View>
-            <AppText variant={isNarrow ? 'page' : 'brand'} role="heading" color={palette.onGradient}>
+            <AppText variant="brand" role="heading" color={palette.onGradient}>
               {title}
             </AppText>
             <AppText variant="lead" color={palette.onGradient}>

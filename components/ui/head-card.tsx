@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from './app-text';
 import { GlyphTile, type Glyph } from './glyph-tile';
 import { Panel } from './panel';
@@ -22,7 +23,11 @@ export function HeadCard({ icon, tone, title, subtitle, statuses }: HeadCardProp
       <AppText isSecondary isCentered>
         {subtitle}
       </AppText>
-      <Row>{statuses.map((status) => status && <StatusPill key={status.label} {...status} />)}</Row>
+      <Row style={styles.statuses}>
+        {statuses.map((status) => status && <StatusPill key={status.label} {...status} />)}
+      </Row>
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({ statuses: { justifyContent: 'center' } });

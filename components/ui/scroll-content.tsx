@@ -6,8 +6,9 @@ import { RevealViewContext } from '@/hooks/use-error-focus';
 import { useExclusiveAction } from '@/hooks/use-exclusive-action';
 import { ContentColumn, Footer, useScrollSlots } from './screen';
 
-/** Leaves a field's label in sight above the revealed view. */
-const REVEAL_MARGIN = 96;
+/** Leaves a field's label and error in sight around the revealed view. */
+const REVEAL_MARGIN = 48;
+const SCROLL_THROTTLE_MS = 100;
 
 export function useRefreshControl(
   onRefresh: (() => Promise<void>) | undefined,
@@ -41,11 +42,15 @@ export function ScrollContent({ footer, onRefresh, isFocusable, children }: Scro
   const { tabs, paddingBottom } = useScrollSlots();
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
+  const viewport = useRef({ top: 0, height: 0 });
   const revealView = useCallback((view: View) => {
     if (!contentRef.current) return;
-    view.measureLayout(contentRef.current, (_, top) =>
-      scrollRef.current?.scrollTo({ y: Math.max(0, top - REVEAL_MARGIN), animated: false }),
-    );
+    view.measureLayout(contentRef.current, (_left, top, _width, height) => {
+      // Scrolls as little as possible. Of a view that does not fit, the top wins.
+      const minOffset = top + height + REVEAL_MARGIN - viewport.current.height;
+      const offset = Math.min(Math.max(viewport.current.top, minOffset), top - REVEAL_MARGIN);
+      scrollRef.current?.scrollTo({ y: Math.max(0, offset), animated: false });
+    });
   }, []);
 
   return (
@@ -55,6 +60,9 @@ export function ScrollContent({ footer, onRefresh, isFocusable, children }: Scro
         tabIndex={isFocusable ? 0 : undefined}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
+        onLayout={({ nativeEvent }) => (viewport.current.height = nativeEvent.layout.height)}
+        onScroll={({ nativeEvent }) => (viewport.current.top = nativeEvent.contentOffset.y)}
+        scrollEventThrottle={SCROLL_THROTTLE_MS}
         refreshControl={useRefreshControl(onRefresh)}
         contentContainerStyle={{ paddingBottom }}
       >

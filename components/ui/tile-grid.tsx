@@ -24,6 +24,7 @@ interface TileGridProps {
 export function TileGrid({ tiles, maxColumnCount = 3, surface }: TileGridProps): ReactNode {
   const { palette, textWidth } = useDisplay();
   const columnCount = Math.max(1, Math.min(maxColumnCount, Math.floor(textWidth / MIN_COLUMN_WIDTH)));
+  const isList = columnCount === 1;
   const surfaceStyle = surface && [
     styles.surface,
     { backgroundColor: palette[surface], boxShadow: surface === 'card' ? palette.cardShadow : undefined },
@@ -32,9 +33,14 @@ export function TileGrid({ tiles, maxColumnCount = 3, surface }: TileGridProps):
     <View style={styles.grid}>
       {tiles.map(({ label, icon, tone, onPress, ref }) => (
         <View key={icon} style={[styles.cell, { width: `${Math.floor(10_000 / columnCount) / 100}%` }]}>
-          <Touchable ref={ref} label={label} onPress={() => onPress()} style={[styles.tile, surfaceStyle]}>
-            <GlyphTile icon={icon} tone={tone} size={48} />
-            <AppText variant="caption" weight="semibold" isCentered>
+          <Touchable
+            ref={ref}
+            label={label}
+            onPress={() => onPress()}
+            style={[styles.tile, surfaceStyle, isList && styles.listTile]}
+          >
+            <GlyphTile icon={icon} tone={tone} size={isList ? 36 : 48} />
+            <AppText variant="caption" weight="semibold" isCentered={!isList}>
               {label}
             </AppText>
           </Touchable>
@@ -48,5 +54,6 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.xs },
   cell: { padding: SPACE.xs },
   tile: { flexGrow: 1, alignItems: 'center', gap: SPACE.sm },
-  surface: { paddingVertical: SPACE.md, paddingHorizontal: SPACE.xs, borderRadius: RADIUS.card },
+  listTile: { flexDirection: 'row' },
+  surface: { paddingVertical: SPACE.md, paddingHorizontal: SPACE.sm, borderRadius: RADIUS.card },
 });

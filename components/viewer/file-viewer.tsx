@@ -1,8 +1,9 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/ui/action-button';
 import { AppText } from '@/components/ui/app-text';
+import { IconButton } from '@/components/ui/icon-button';
 import { MissingData } from '@/components/ui/remote-state';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Row } from '@/components/ui/stack';
@@ -14,6 +15,7 @@ import { useExport } from '@/hooks/use-export';
 import { useLinks } from '@/hooks/use-links';
 import { usePorts } from '@/hooks/use-runtime';
 import type { OpenedFile, RemoteFile } from '@/hooks/use-temporary-file';
+import { ZoomableImage } from './zoomable-image';
 
 function OpenedFileView({ file }: { file: OpenedFile }): ReactNode {
   const { palette, formatter, isShort } = useDisplay();
@@ -23,6 +25,8 @@ function OpenedFileView({ file }: { file: OpenedFile }): ReactNode {
   const { uri, title, mimeType } = file;
   const [position, setPosition] = useState<{ current: number; max: number }>();
   const [hasFailed, setHasFailed] = useState(false);
+  const [isZoomed, setIsZoomed] = useState(false);
+  const showsImage = !hasFailed && mimeType.startsWith('image/');
   const handlePageChange = useCallback((current: number, max: number) => setPosition({ current, max }), []);
   const handleError = useCallback(() => setHasFailed(true), []);
   const share = useExclusiveAction(() => shareFile(title, mimeType, () => temporaryFiles.read(uri)));
@@ -40,17 +44,8 @@ function OpenedFileView({ file }: { file: OpenedFile }): ReactNode {
         />
       );
     }
-    if (!hasFailed && mimeType.startsWith('image/')) {
-      return (
-        <Image
-          accessible
-          aria-label={title}
-          source={{ uri }}
-          resizeMode="contain"
-          onError={handleError}
-          style={styles.image}
-        />
-      );
+    if (showsImage) {
+      return <ZoomableImage uri={uri} label={title} isZoomed={isZoomed} onError={handleError} />;
     }
     return (
       <ScrollContent isFocusable>
@@ -89,6 +84,14 @@ function OpenedFileView({ file }: { file: OpenedFile }): ReactNode {
               onPress={save.runAction}
             />
           </Row>
+          {showsImage && (
+            <IconButton
+              variant="inset"
+              icon={isZoomed ? 'zoom-out' : 'zoom-in'}
+              label={t(isZoomed ? 'viewer.zoomOut' : 'viewer.zoomIn')}
+              onPress={() => setIsZoomed(!isZoomed)}
+            />
+          )}
           {position && (
             <AppText variant="caption" isSecondary>
               {t('viewer.pageOf', position)}
@@ -124,5 +127,4 @@ export function FileViewer({ file }: { file: RemoteFile }): ReactNode {
 
 const styles = StyleSheet.create({
   toolbar: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm, borderBottomWidth: 1 },
-  image: { flex: 1, width: '100%' },
 });
