@@ -10,7 +10,7 @@ setMaxListeners(50);
 export interface ClosableTransport extends HttpTransport {
   startedRequestCount: number;
   settledRequestCount: number;
-  /** While true, no response reaches the app, as after the end of its process. */
+  /** While true, no response or progress event reaches the app, as after the end of its process. */
   isClosed: boolean;
 }
 
@@ -24,7 +24,11 @@ export function createClosableTransport(): ClosableTransport {
     async adapter(config) {
       transport.startedRequestCount += 1;
       try {
-        return await (adapter as AxiosAdapter)(config);
+        return await (adapter as AxiosAdapter)({
+          ...config,
+          onDownloadProgress: (event) => transport.isClosed || config.onDownloadProgress?.(event),
+          onUploadProgress: (event) => transport.isClosed || config.onUploadProgress?.(event),
+        });
       } finally {
         transport.settledRequestCount += 1;
         if (transport.isClosed) await new Promise(() => {});
