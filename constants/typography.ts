@@ -6,22 +6,19 @@ export const FONT_FAMILIES = {
 } as const;
 export type FontWeight = keyof typeof FONT_FAMILIES;
 
-/** Source Sans 3 has no Arabic glyphs, and the fallback for a missing glyph loses the weight. */
-export const SYSTEM_FONT_WEIGHTS = { regular: '400', semibold: '600', bold: '700' } as const;
-
-export const TEXT_VARIANTS = {
-  tab: { fontSize: 12, lineHeight: 16, weight: 'semibold' },
-  caption: { fontSize: 13, lineHeight: 18, weight: 'regular' },
-  body: { fontSize: 15, lineHeight: 22, weight: 'regular' },
-  label: { fontSize: 16, lineHeight: 22, weight: 'semibold' },
-  lead: { fontSize: 18, lineHeight: 26, weight: 'regular' },
-  cardTitle: { fontSize: 18, lineHeight: 24, weight: 'bold' },
-  section: { fontSize: 20, lineHeight: 26, weight: 'bold' },
-  page: { fontSize: 24, lineHeight: 32, weight: 'bold' },
-  reference: { fontSize: 28, lineHeight: 36, weight: 'bold' },
-  brand: { fontSize: 34, lineHeight: 44, weight: 'bold' },
+export const TEXT_SIZES = {
+  tab: { fontSize: 12, lineHeight: 16 },
+  caption: { fontSize: 13, lineHeight: 18 },
+  body: { fontSize: 15, lineHeight: 22 },
+  label: { fontSize: 16, lineHeight: 22 },
+  lead: { fontSize: 18, lineHeight: 26 },
+  cardTitle: { fontSize: 18, lineHeight: 24 },
+  section: { fontSize: 20, lineHeight: 26 },
+  page: { fontSize: 24, lineHeight: 32 },
+  reference: { fontSize: 28, lineHeight: 36 },
+  brand: { fontSize: 34, lineHeight: 44 },
 } as const;
-export type TextVariant = keyof typeof TEXT_VARIANTS;
+export type TextVariant = keyof typeof TEXT_SIZES;
 
 /** Headings step down where text has little room, so that long words stay whole. */
 export const NARROW_VARIANTS: Partial<Record<TextVariant, TextVariant>> = {
@@ -30,4 +27,13 @@ export const NARROW_VARIANTS: Partial<Record<TextVariant, TextVariant>> = {
   page: 'section',
   reference: 'cardTitle',
   brand: 'section',
+};
+
+/** The other variants are bold headings. */
+export const DEFAULT_WEIGHTS: Partial<Record<TextVariant, FontWeight>> = {
+  tab: 'semibold',
+  caption: 'regular',
+  body: 'regular',
+  label: 'semibold',
+  lead: 'regular',
 };

@@ -23,8 +23,8 @@ export function useMailSearch(
 ): SearchResult | null {
   const { cache } = useClient();
   const { formatTopic } = useFormatter();
-  const entries = useEntries();
   const isSearching = query.trim() !== '';
+  const entries = useEntries(() => isSearching);
 
   // Built on the first keystroke and reused for the following ones.
   const index = useMemo(

@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useDeferredValue, useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { getMessagesResource, getThreadResource, getThreadsResource } from '@/queries/resources';
 import {
@@ -46,7 +46,7 @@ export function useIsUnread(thread: Thread): boolean {
 
 export function useThreads(mailbox: Mailbox): RemoteList<Thread> {
   const threads = useRemoteList(getThreadsResource(mailbox));
-  const entries = useEntries();
+  const entries = useEntries(({ payload }) => payload.kind === 'newThread');
   const data = useMemo(() => {
     const merged = mergeThreads(threads.data ?? [], entries, mailbox);
     return threads.data || merged.length > 0 ? merged : undefined;
@@ -88,10 +88,12 @@ export function useConversation(routeId: string): Conversation {
   }, [messages.data, entries, id]);
 
   const isVisible = useIsScreenVisible();
+  // The screens beneath update their counts only after this one has appeared.
+  const hasAppeared = useDeferredValue(true, false);
   const newestMessage = messages.data?.[0];
   useEffect(() => {
-    if (isVisible && thread.data && newestMessage) marks.markRead(thread.data, newestMessage);
-  }, [marks, isVisible, thread.data, newestMessage]);
+    if (isVisible && hasAppeared && thread.data && newestMessage) marks.markRead(thread.data, newestMessage);
+  }, [marks, isVisible, hasAppeared, thread.data, newestMessage]);
 
   return { thread, items: { ...messages, data: items }, stableId: origin?.id ?? id };
 }

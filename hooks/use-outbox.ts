@@ -1,12 +1,17 @@
-import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import type { DelayCause } from '@/outbox/failures';
+import { findSubmission } from '@/rules/case-status';
 import { isSent } from '@/rules/outbox-status';
 import type { Delivery, OutboxEntry } from '@/types/outbox.type';
 import { useClient } from './use-runtime';
 
-export function useEntries(): OutboxEntry[] {
-  return useStore(useClient().outbox.store, ({ entries }) => entries);
+/** The caller renders again only when an entry that passes `isRelevant` changes. */
+export function useEntries(isRelevant: (entry: OutboxEntry) => boolean = () => true): OutboxEntry[] {
+  return useStore(
+    useClient().outbox.store,
+    useShallow(({ entries }) => entries.filter(isRelevant)),
+  );
 }
 
 export function useEntry(entryId: string | undefined): OutboxEntry | undefined {
@@ -14,8 +19,16 @@ export function useEntry(entryId: string | undefined): OutboxEntry | undefined {
 }
 
 export function useUnsentEntries(): OutboxEntry[] {
-  const entries = useEntries();
-  return useMemo(() => entries.filter((entry) => !isSent(entry)), [entries]);
+  return useEntries((entry) => !isSent(entry));
+}
+
+export function useUnsentSubmission(matterId: string): OutboxEntry | undefined {
+  return useStore(useClient().outbox.store, ({ entries }) =>
+    findSubmission(
+      matterId,
+      entries.filter((entry) => !isSent(entry)),
+    ),
+  );
 }
 
 export function useUnreadableIds(): string[] {

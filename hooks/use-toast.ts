@@ -1,5 +1,5 @@
 import { showMessage } from 'react-native-flash-message';
-import { FONT_FAMILIES, TEXT_VARIANTS } from '@/constants/typography';
+import { FONT_FAMILIES, TEXT_SIZES } from '@/constants/typography';
 import { usePalette } from './use-display';
 import { usePorts } from './use-runtime';
 
@@ -7,7 +7,7 @@ import { usePorts } from './use-runtime';
 export function useToast(): (message: string) => void {
   const { accessibility } = usePorts();
   const palette = usePalette();
-  const { fontSize, lineHeight } = TEXT_VARIANTS.label;
+  const { fontSize, lineHeight } = TEXT_SIZES.label;
   return (message) => {
     showMessage({
       message,

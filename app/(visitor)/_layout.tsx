@@ -4,8 +4,6 @@ import { AppStack } from '@/components/shell/app-stack';
 import { ROUTES } from '@/constants/routes';
 import { useSession } from '@/hooks/use-runtime';
 
-export const unstable_settings = { anchor: 'welcome' };
-
 export default function VisitorLayout(): ReactNode {
   const needsSignIn = useSession(({ phase, pendingTarget }) => phase === 'expired' || pendingTarget !== null);
   useEffect(() => {

@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { createEntryPill } from '@/components/outbox/entry-status';
 import { GlyphTile } from '@/components/ui/glyph-tile';
 import { ItemRow, type RowLayout } from '@/components/ui/item-row';
 import type { Status } from '@/components/ui/status-pill';
 import { ROUTES } from '@/constants/routes';
 import { useFormatter } from '@/hooks/use-display';
-import { useUnsentEntries } from '@/hooks/use-outbox';
-import { findSubmission } from '@/rules/case-status';
+import { useUnsentSubmission } from '@/hooks/use-outbox';
 import { getEntryStatus } from '@/rules/outbox-status';
 import type { UploadRequest } from '@/types/upload-request.type';
 
@@ -17,14 +16,14 @@ interface UploadRequestRowProps {
   layout: RowLayout;
 }
 
-export function UploadRequestRow({
+export const UploadRequestRow = memo(function UploadRequestRow({
   request: { id: requestId, title, dueDate, state },
   today,
   layout,
 }: UploadRequestRowProps): ReactNode {
   const { t, formatDate } = useFormatter();
   // While a submission is on its way the row leads to it, so that the files are not sent twice.
-  const unsentEntry = findSubmission(requestId, useUnsentEntries());
+  const unsentEntry = useUnsentSubmission(requestId);
   const photoAction = {
     icon: 'camera',
     label: t('documents.takePhotoFor', { title }),
@@ -54,4 +53,4 @@ export function UploadRequestRow({
       }
     />
   );
-}
+});

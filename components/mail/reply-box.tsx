@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { FilesField } from '@/components/files/files-field';
@@ -15,7 +15,13 @@ import { useSendForm } from '@/hooks/use-send-form';
 import type { Thread } from '@/types/mail.type';
 import { replyFormSchema } from '@/validation/mail.schema';
 
-export function ReplyBox({ thread, stableId }: { thread: Thread; stableId: string }): ReactNode {
+export const ReplyBox = memo(function ReplyBox({
+  thread,
+  stableId,
+}: {
+  thread: Thread;
+  stableId: string;
+}): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const { id: threadId, mailbox, topic, subject } = thread;
@@ -85,7 +91,7 @@ export function ReplyBox({ thread, stableId }: { thread: Thread; stableId: strin
       </Footer>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   files: { flexGrow: 0, maxHeight: '50%', borderTopWidth: 1 },

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Action } from '@/components/ui/action-button';
 import { Notice } from '@/components/ui/notice';
@@ -35,7 +35,7 @@ export function DutyNotice({ duty, title, actions }: DutyNoticeProps): ReactNode
   );
 }
 
-export function DoNextNotice({ now }: { now: number }): ReactNode {
+export const DoNextNotice = memo(function DoNextNotice({ now }: { now: number }): ReactNode {
   const { t } = useTranslation();
   const [mostUrgent, ...others] = useDuties(now);
   if (!mostUrgent) return null;
@@ -50,4 +50,4 @@ export function DoNextNotice({ now }: { now: number }): ReactNode {
       actions={others.length > 0 ? [showOthers] : []}
     />
   );
-}
+});

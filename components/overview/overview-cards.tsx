@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApplicationRow } from '@/components/applications/application-row';
 import { AppointmentRow } from '@/components/appointments/appointment-row';
@@ -45,24 +45,12 @@ function AppointmentsCard({ overview, now }: OverviewCardsProps): ReactNode {
   );
 }
 
-export function OverviewCards(props: OverviewCardsProps): ReactNode {
+function LowerCards({ overview, today }: OverviewCardsProps): ReactNode {
   const { t } = useTranslation();
-  const { overview, today } = props;
-  const { uploadRequests, applications } = overview;
+  const { applications } = overview;
   const proposals = useUnseenProposals(overview.proposals);
   return (
     <>
-      <AppointmentsCard {...props} />
-      <MessagesCard today={today} />
-      <OverviewCard
-        title={t('documents.areas.requests')}
-        count={uploadRequests.count}
-        listRoute={ROUTES.documents('requests')}
-      >
-        {uploadRequests.items.map((request) => (
-          <UploadRequestRow key={request.id} request={request} today={today} layout="inline" />
-        ))}
-      </OverviewCard>
       <OverviewCard title={t('proposals.title')} count={proposals.count} listRoute={ROUTES.proposals}>
         {proposals.items.map((proposal) => (
           <ProposalRow key={proposal.id} proposal={proposal} today={today} layout="inline" />
@@ -80,3 +68,27 @@ export function OverviewCards(props: OverviewCardsProps): ReactNode {
     </>
   );
 }
+
+export const OverviewCards = memo(function OverviewCards(props: OverviewCardsProps): ReactNode {
+  const { t } = useTranslation();
+  const { overview, today } = props;
+  const { uploadRequests } = overview;
+  // The last two cards start below a phone's screen, so the first frame does not wait for them.
+  const hasAppeared = useDeferredValue(true, false);
+  return (
+    <>
+      <AppointmentsCard {...props} />
+      <MessagesCard today={today} />
+      <OverviewCard
+        title={t('documents.areas.requests')}
+        count={uploadRequests.count}
+        listRoute={ROUTES.documents('requests')}
+      >
+        {uploadRequests.items.map((request) => (
+          <UploadRequestRow key={request.id} request={request} today={today} layout="inline" />
+        ))}
+      </OverviewCard>
+      {hasAppeared && <LowerCards {...props} />}
+    </>
+  );
+});

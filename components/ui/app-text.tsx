@@ -3,8 +3,8 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
   FONT_FAMILIES,
   NARROW_VARIANTS,
-  SYSTEM_FONT_WEIGHTS,
-  TEXT_VARIANTS,
+  DEFAULT_WEIGHTS,
+  TEXT_SIZES,
   type FontWeight,
   type TextVariant,
 } from '@/constants/typography';
@@ -28,26 +28,19 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactNode {
   const { palette, isNarrow, isRightToLeft } = useDisplay();
-  const {
-    fontSize,
-    lineHeight,
-    weight: variantWeight,
-  } = TEXT_VARIANTS[(isNarrow && NARROW_VARIANTS[variant]) || variant];
-  const font = isRightToLeft
-    ? { fontWeight: SYSTEM_FONT_WEIGHTS[weight ?? variantWeight] }
-    : { fontFamily: FONT_FAMILIES[weight ?? variantWeight] };
+  const shownVariant = (isNarrow && NARROW_VARIANTS[variant]) || variant;
+  const weightStyles = isRightToLeft ? systemFontStyles : brandFontStyles;
   return (
     <Text
       {...textProps}
       android_hyphenationFrequency="normal"
       style={[
         styles.text,
+        sizeStyles[shownVariant],
+        weightStyles[weight ?? DEFAULT_WEIGHTS[variant] ?? 'bold'],
+        // React Native mirrors 'left' in a right-to-left layout.
         {
-          ...font,
-          fontSize,
-          lineHeight,
           color: color ?? (isSecondary ? palette.secondaryText : palette.text),
-          // React Native mirrors 'left' in a right-to-left layout.
           textAlign: isCentered ? 'center' : 'left',
         },
         style,
@@ -57,3 +50,15 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({ text: { flexShrink: 1, maxWidth: '100%' } });
+const sizeStyles = StyleSheet.create(TEXT_SIZES);
+const brandFontStyles = StyleSheet.create({
+  regular: { fontFamily: FONT_FAMILIES.regular },
+  semibold: { fontFamily: FONT_FAMILIES.semibold },
+  bold: { fontFamily: FONT_FAMILIES.bold },
+});
+// Source Sans 3 has no Arabic glyphs, and the fallback for a missing glyph loses the weight.
+const systemFontStyles = StyleSheet.create({
+  regular: { fontWeight: '400' },
+  semibold: { fontWeight: '600' },
+  bold: { fontWeight: '700' },
+});

@@ -11,7 +11,7 @@ import { useController, type Control, type FieldPath, type FieldValues } from 'r
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { SPACE } from '@/constants/layout';
-import { FONT_FAMILIES, TEXT_VARIANTS } from '@/constants/typography';
+import { FONT_FAMILIES, TEXT_SIZES } from '@/constants/typography';
 import { useDisplay, usePalette } from '@/hooks/use-display';
 import { RevealViewContext } from '@/hooks/use-error-focus';
 import { AppText } from './app-text';
@@ -154,7 +154,7 @@ const styles = StyleSheet.create({
     // The box around the input shows the focus.
     outlineStyle: 'solid',
     outlineWidth: 0,
-    fontSize: TEXT_VARIANTS.label.fontSize,
+    fontSize: TEXT_SIZES.label.fontSize,
     fontFamily: FONT_FAMILIES.regular,
   },
   multiline: { textAlignVertical: 'top' },

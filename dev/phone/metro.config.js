@@ -1,1 +1,1 @@
-module.exports = require('../create-metro-config')(__dirname);
+module.exports = require('../../scripts/create-metro-config')(__dirname);

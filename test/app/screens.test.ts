@@ -12,7 +12,7 @@ const VISITOR_SCREENS: ScreenCase[] = [
   ['(open)/accessibility.tsx', ROUTES.accessibility, /No accessibility audit has been carried out/],
   ['(open)/feedback.tsx', ROUTES.feedback, /anonymous feedback about the app/],
   ['+not-found.tsx', '/unknown-route', 'This link leads nowhere'],
-  ['index.tsx', '/', /does not generate sign-in codes/],
+  ['(visitor)/index.tsx', '/', /does not generate sign-in codes/],
 ];
 
 const CLIENT_SCREENS: ScreenCase[] = [
