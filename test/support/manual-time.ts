@@ -1,6 +1,6 @@
 import type { Clock } from '@/ports/system.port';
 
-export const START_TIME_MS = Date.parse('2027-03-26T10:00:00Z');
+const START_TIME_MS = Date.parse('2027-03-26T10:00:00Z');
 
 interface Timer {
   dueAt: number;
