@@ -115,6 +115,8 @@ module.exports = defineConfig([
       'no-restricted-syntax': ['error', RAW_COLOR],
     },
   },
+  // Playwright reads a fixture's dependencies from its first parameter's pattern.
+  { files: ['test/browser/support/fixtures.ts'], rules: { 'no-empty-pattern': 'off' } },
   { files: ['constants/colors.ts'], rules: { 'no-restricted-syntax': 'off' } },
   {
     files: toGlobs(LAYERS),

@@ -1,31 +1,24 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { ROUTES } from '@/constants/routes';
-import type { FileSource } from '@/intake/intake';
 import { getEditDraftKey } from '@/rules/draft-keys';
 import { getEditForm } from '@/rules/entry-forms';
 import { tryWrite } from '@/store/records';
 import type { OutboxEntry } from '@/types/outbox.type';
-import { storedFileSchema } from '@/types/stored-file.type';
+import { storedFileSchema, type StoredFile } from '@/types/stored-file.type';
 import { usePrompt } from './use-prompt';
 import { useClient } from './use-runtime';
 
 interface EntryActions {
   retryEntry(entryId: string): void;
   editEntry(entry: OutboxEntry): void;
-  confirmDiscard(entryId: string, mayHaveArrived: boolean): Promise<void>;
-  removeFile(entryId: string, fileId: string): void;
-  replaceFile(entryId: string, fileId: string, source: FileSource): Promise<void>;
-}
-
-/** The draft through which a replacement for `fileId` is picked. */
-export function getReplacementDraftKey(fileId: string): string {
-  return `replacement.${fileId}`;
+  confirmDiscard(entryId: string, mayHaveArrived: boolean, onDiscarded?: () => void): Promise<void>;
+  /** Removes the file when `replacement` is null. */
+  replaceFile(entryId: string, fileId: string, replacement: StoredFile | null): void;
 }
 
 export function useEntryActions(): EntryActions {
   const { t } = useTranslation();
-  const { outbox, drafts, intake } = useClient();
+  const { outbox, drafts } = useClient();
   const showPrompt = usePrompt();
 
   function runCommand(command: () => void): void {
@@ -35,7 +28,8 @@ export function useEntryActions(): EntryActions {
 
   return {
     retryEntry: (entryId) => runCommand(() => outbox.retryEntry(entryId)),
-    removeFile: (entryId, fileId) => runCommand(() => outbox.replaceFile(entryId, fileId, null)),
+    replaceFile: (entryId, fileId, replacement) =>
+      runCommand(() => outbox.replaceFile(entryId, fileId, replacement)),
     editEntry: (entry) =>
       runCommand(() => {
         if (!outbox.pauseForEditing(entry.id)) return;
@@ -45,22 +39,18 @@ export function useEntryActions(): EntryActions {
         if (!isResumedEdit) drafts.update(getEditDraftKey(entry.id), () => ({ values, files }));
         router.navigate(route);
       }),
-    async confirmDiscard(entryId, mayHaveArrived) {
+    async confirmDiscard(entryId, mayHaveArrived, onDiscarded) {
       const isConfirmed = await showPrompt({
         title: t('outbox.discardTitle'),
         text: t(mayHaveArrived ? 'outbox.discardUnconfirmed' : 'outbox.discardUnsent'),
         confirmLabel: t('actions.discard'),
         isDestructive: true,
       });
-      if (isConfirmed) runCommand(() => outbox.discardEntry(entryId));
-    },
-    async replaceFile(entryId, fileId, source) {
-      const draftKey = getReplacementDraftKey(fileId);
-      drafts.remove(draftKey);
-      await intake.pickFiles(source, { draftKey, list: 'files', formRoute: ROUTES.unsent });
-      const replacement = drafts.get(draftKey)?.files[0];
-      if (replacement) runCommand(() => outbox.replaceFile(entryId, fileId, replacement));
-      drafts.remove(draftKey);
+      if (!isConfirmed) return;
+      runCommand(() => {
+        outbox.discardEntry(entryId);
+        onDiscarded?.();
+      });
     },
   };
 }

@@ -13,7 +13,7 @@ export function useToast(): (message: string) => void {
       message,
       backgroundColor: palette.text,
       color: palette.page,
-      titleStyle: { fontFamily: FONT_FAMILIES.semibold, fontSize, lineHeight },
+      titleStyle: { fontFamily: FONT_FAMILIES.semibold, fontSize, lineHeight, marginBottom: 0 },
     });
     accessibility.announce(message);
   };

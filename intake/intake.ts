@@ -20,6 +20,8 @@ const destinationSchema = z.object({
   draftKey: z.string(),
   list: z.enum(['files', 'pages']),
   replacedPageId: z.string().optional(),
+  /** Refuses a pick of several files instead of silently using the first. */
+  isSingleFile: z.boolean().optional(),
   /** The form to reopen if the OS kills the app behind the picker. */
   formRoute: z.string(),
 });
@@ -29,7 +31,7 @@ export interface IntakeStatus {
   isPicking?: boolean;
   progress?: { index: number; count: number };
   rejections?: FileRejection[];
-  pickerProblem?: 'cameraDenied' | 'failed';
+  pickerProblem?: 'cameraDenied' | 'failed' | 'severalFiles';
 }
 
 /** The one way in which files enter a draft, for messages, uploads and reports alike. */
@@ -108,6 +110,11 @@ export function createIntake({ ports, i18n, storage, drafts, files, lifetime }: 
 
   // One file at a time, because a decoded photo takes up to 200 MB of memory.
   async function addFiles(pickedFiles: PickedFile[], destination: Destination): Promise<void> {
+    if (destination.isSingleFile && pickedFiles.length > 1) {
+      setStatus(destination.draftKey, { pickerProblem: 'severalFiles' });
+      await Promise.all(pickedFiles.map(({ uri }) => ports.temporaryFiles.delete(uri)));
+      return;
+    }
     const rejections: FileRejection[] = [];
     for (const [index, picked] of pickedFiles.entries()) {
       setStatus(destination.draftKey, { progress: { index, count: pickedFiles.length } });

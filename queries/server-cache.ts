@@ -151,8 +151,15 @@ export function createServerCache({ storage, http, clock, onEcho }: ServerCacheD
       const getUpdateCount = (): number => queryClient.getQueryState(queryKey)?.dataUpdateCount ?? 0;
       await queryClient.cancelQueries({ queryKey, exact: true });
       const previousUpdateCount = getUpdateCount();
+      // Otherwise a refresh would repeat one request for every page that the user has scrolled through.
+      const loadedData = queryClient.getQueryData(queryKey);
+      const pages = isPagedData(loadedData) ? truncatePages(loadedData).pages.length : undefined;
       await ('fetchPage' in resource
-        ? queryClient.fetchInfiniteQuery({ ...cache.getPagedOptions(resource), staleTime: ALWAYS_STALE })
+        ? queryClient.fetchInfiniteQuery({
+            ...cache.getPagedOptions(resource),
+            pages,
+            staleTime: ALWAYS_STALE,
+          })
         : queryClient.fetchQuery({ ...cache.getOptions(resource), staleTime: ALWAYS_STALE }));
       // A fetch that is cancelled, as when its screen unmounts, resolves with the previous data.
       if (getUpdateCount() === previousUpdateCount) throw new Error(`Fetching ${queryKey[0]} was cancelled.`);

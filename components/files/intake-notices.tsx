@@ -37,6 +37,7 @@ export function IntakeNotices({ draftKey }: { draftKey: string }): ReactNode {
         />
       )}
       {pickerProblem === 'failed' && <Notice tone="danger" text={t('files.pickerFailed')} />}
+      {pickerProblem === 'severalFiles' && <Notice tone="danger" text={t('files.onlyOne')} />}
       {rejections.map(({ fileName, reason, sizeBytes = 0 }, index) => (
         <Notice
           key={index}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View, type DimensionValue } from 'react-native';
+import { Icon } from '@/components/ui/icon';
 import { SPACE } from '@/constants/layout';
 import { usePalette } from '@/hooks/use-display';
 import { useStoredFileCopy } from '@/hooks/use-temporary-file';
@@ -18,7 +19,9 @@ export function StoredImage({ fileId, label, width, rotation = 0 }: StoredImageP
   const uri = useStoredFileCopy(fileId).data?.uri;
   return (
     <View style={[styles.frame, { width, backgroundColor: usePalette().inset }]}>
-      {uri !== undefined && (
+      {uri === undefined ? (
+        <Icon name="image" />
+      ) : (
         <Image
           accessible
           aria-label={label}

@@ -8,7 +8,8 @@ import { Row } from '@/components/ui/stack';
 import { StatusPill } from '@/components/ui/status-pill';
 import { TextLink } from '@/components/ui/text-link';
 import { useFormatter } from '@/hooks/use-display';
-import { getReplacementDraftKey, useEntryActions } from '@/hooks/use-entry-actions';
+import { useEntryActions } from '@/hooks/use-entry-actions';
+import { useFileReplacement } from '@/hooks/use-file-replacement';
 import { useDelayCause, useUploadProgress } from '@/hooks/use-outbox';
 import { describeRefusal } from '@/rules/entry-texts';
 import { canRemoveFile } from '@/rules/outbox-status';
@@ -22,7 +23,8 @@ interface EntryFileProps {
 
 function RefusedFileActions({ entry, file }: EntryFileProps): ReactNode {
   const { t } = useTranslation();
-  const { removeFile, replaceFile } = useEntryActions();
+  const { replaceFile } = useEntryActions();
+  const { draftKey, pickReplacement } = useFileReplacement(entry.id, file.id);
   const [isReplacing, setIsReplacing] = useState(false);
   return (
     <>
@@ -30,11 +32,11 @@ function RefusedFileActions({ entry, file }: EntryFileProps): ReactNode {
         <StatusPill {...createEntryPill(t, 'failed')} />
         <TextLink label={t('actions.replace')} onPress={() => setIsReplacing(!isReplacing)} />
         {canRemoveFile(entry) && (
-          <TextLink label={t('actions.remove')} onPress={() => removeFile(entry.id, file.id)} />
+          <TextLink label={t('actions.remove')} onPress={() => replaceFile(entry.id, file.id, null)} />
         )}
       </Row>
-      {isReplacing && <SourceTiles onPick={(source) => replaceFile(entry.id, file.id, source)} />}
-      <IntakeNotices draftKey={getReplacementDraftKey(file.id)} />
+      {isReplacing && <SourceTiles onPick={pickReplacement} />}
+      <IntakeNotices draftKey={draftKey} />
     </>
   );
 }

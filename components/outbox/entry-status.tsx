@@ -28,10 +28,11 @@ interface EntryStateProps {
   entry: OutboxEntry;
   /** Without it, actions appear only once the entry has failed. */
   alwaysShowsActions?: boolean;
+  onDiscarded?(): void;
 }
 
 /** Why an unsent entry has not arrived, and what the user can do about it. */
-export function EntryState({ entry, alwaysShowsActions }: EntryStateProps): ReactNode {
+export function EntryState({ entry, alwaysShowsActions, onDiscarded }: EntryStateProps): ReactNode {
   const formatter = useFormatter();
   const { t } = formatter;
   const { retryEntry, editEntry, confirmDiscard } = useEntryActions();
@@ -69,7 +70,7 @@ export function EntryState({ entry, alwaysShowsActions }: EntryStateProps): Reac
             {...button}
             icon="trash-2"
             label={t('actions.discard')}
-            onPress={() => confirmDiscard(entry.id, mayHaveArrived(entry))}
+            onPress={() => confirmDiscard(entry.id, mayHaveArrived(entry), onDiscarded)}
           />
         </Row>
       )}

@@ -14,7 +14,7 @@ import type { OutboxEntry } from '@/types/outbox.type';
 import { EntryFileRow } from './entry-file-row';
 import { createEntryPill, EntryState } from './entry-status';
 
-export function UnsentCard({ entry }: { entry: OutboxEntry }): ReactNode {
+export function UnsentCard({ entry, onDiscarded }: { entry: OutboxEntry; onDiscarded?(): void }): ReactNode {
   const formatter = useFormatter();
   const { t, formatRelativeDateTime, formatDate, joinFacts } = formatter;
   const { today } = useNow();
@@ -42,7 +42,7 @@ export function UnsentCard({ entry }: { entry: OutboxEntry }): ReactNode {
       {entry.files.map((file) => (
         <EntryFileRow key={file.id} entry={entry} file={file} />
       ))}
-      <EntryState entry={entry} alwaysShowsActions />
+      <EntryState entry={entry} alwaysShowsActions onDiscarded={onDiscarded} />
     </Panel>
   );
 }

@@ -117,7 +117,7 @@ export function PendingReceiptContent({ entry }: { entry: OutboxEntry }): ReactN
         title={t(`receipt.outcomes.${status}.title`)}
         text={t(`receipt.outcomes.${status}.text`)}
       />
-      <UnsentCard entry={entry} />
+      <UnsentCard entry={entry} onDiscarded={goBack} />
       {entry.payload.kind === 'changeReport' && <SameDayAppointments {...entry.payload} />}
     </ScrollContent>
   );

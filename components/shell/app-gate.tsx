@@ -76,7 +76,12 @@ export function AppGate({ children }: { children: ReactNode }): ReactNode {
         <ConcealedContext value={isBlocked || !isForeground}>
           <PromptProvider>{children}</PromptProvider>
         </ConcealedContext>
-        <FlashMessage position="top" floating statusBarHeight={insets.top} animated={!isMotionReduced} />
+        <FlashMessage
+          position="bottom"
+          floating
+          style={{ marginBottom: insets.bottom }}
+          animated={!isMotionReduced}
+        />
       </View>
       {isBlocked && (
         <View style={StyleSheet.absoluteFill}>

@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { LARGE_GERMAN_TEXT, openScene, SCENES } from './scenes';
 import { expect, test } from './support/fixtures';

@@ -60,6 +60,17 @@ test.describe('applications', () => {
     await expect(app.getButton(/^Take photo for/)).toBeVisible();
   });
 
+  test('an unknown status gets a neutral label and leaves the list intact', async ({ app, backend }) => {
+    await app.page.route(`${backend.url}/applications?*`, async (route) => {
+      const response = await route.fetch();
+      await route.fulfill({ response, body: (await response.text()).replaceAll('"inReview"', '"onAppeal"') });
+    });
+    await backend.changeCase('PATCH', '/applications/application-costs', { status: 'withdrawn' });
+    await app.openFromMore('Applications');
+    await expect(app.getButton(/^Unemployment benefit, .*, Other status$/)).toBeVisible();
+    await expect(app.getButton(/^Job application costs, .*, Withdrawn$/)).toBeVisible();
+  });
+
   test('a decided application leads to the decisions', async ({ app }) => {
     await app.openFromMore('Applications');
     await app.pressButton(/^Job application costs/);

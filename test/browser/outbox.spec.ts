@@ -82,6 +82,38 @@ test('a refused file can be replaced, and only then is there a receipt', async (
   ]);
 });
 
+test('several files cannot replace one', async ({ app, backend }) => {
+  await backend.addFailure('POST /documents', 'status', { status: 415 });
+  await app.submitToRequest([await createPdf('Refused.pdf')]);
+  await app.pressButton('Replace');
+  await app.pickFiles('Choose file', [await createPdf('1.pdf'), await createPdf('2.pdf')]);
+  await expect(app.getAlert('Choose only one file here.')).toBeVisible();
+  await expect(app.getGroup('Refused.pdf')).toBeVisible();
+});
+
+test('discarding a submission in flight warns that it may have arrived, and leads back', async ({
+  app,
+  page,
+  backend,
+}) => {
+  await backend.addFailure('POST /documents', 'noAnswer');
+  await app.submitToRequest([await createPdf('Payslip.pdf')]);
+  await expect.poll(() => backend.listRequests(/POST \/documents/)).toHaveLength(1);
+  await app.pressButton('Discard');
+  await expect(page.getByRole('dialog')).toContainText('Its arrival is not confirmed.');
+  await app.answerPrompt('Discard');
+  await expect(app.getButton('Refresh')).toBeVisible();
+});
+
+test('a failed item is the first thing on the Overview', async ({ app, phone }) => {
+  await phone.setState({ isOffline: true });
+  await app.submitToRequest([await createPdf('Payslip.pdf')]);
+  await app.pressButton('Close');
+  await phone.skipTime(3 * OUTBOX_EXPIRY_MS);
+  await app.pressButton('Unlock');
+  await expect(app.getButton('Do next: Check 1 item whose sending failed')).toBeInViewport();
+});
+
 test('files for a withdrawn request can go to another matter', async ({ app, backend }) => {
   await backend.addFailure('GET /overview', 'dropRequest');
   await app.attachToRequest([await createPdf('Payslip.pdf')]);

@@ -4,7 +4,8 @@ import path from 'node:path';
 import { expect, test } from './support/fixtures';
 import { createFile, inspectImage } from './support/sample-files';
 
-const { UPLOAD_SAMPLES, LARGE_UPLOAD_SAMPLES } = process.env;
+const UPLOAD_SAMPLES = process.env.UPLOAD_SAMPLES;
+const LARGE_UPLOAD_SAMPLES = process.env.LARGE_UPLOAD_SAMPLES;
 const REFUSAL_TEXTS = {
   'refuse:type': 'It is not a PDF, JPEG',
   'refuse:empty': 'The file is empty',

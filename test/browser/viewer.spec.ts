@@ -61,6 +61,16 @@ test('a message’s attachment opens in the viewer', async ({ app }) => {
   await expect(app.getText('Page 1 of 1')).toBeVisible();
 });
 
+test('an attached image opens and can be enlarged', async ({ app, page }) => {
+  await app.signIn();
+  await page.goto('/mailboxes/thread-travel');
+  await app.pressButton(/^Train ticket/);
+  await app.pressButton('Enlarge');
+  await expect
+    .poll(async () => (await page.getByRole('img').boundingBox()).width)
+    .toBeGreaterThan(page.viewportSize().width);
+});
+
 test.describe('a receipt', () => {
   let referenceNo: string;
 

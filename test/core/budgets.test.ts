@@ -102,6 +102,14 @@ describe('a mailbox of 5,000 threads', () => {
     expect(user.listThreads()).toHaveLength(MAX_CACHED_PAGE_COUNT * PAGE_SIZE);
   });
 
+  test('is refreshed only up to the page limit', async () => {
+    const { app, user } = await scrollToEnd();
+
+    await app.runUntilIdle(app.client.synchronizer.refreshData(['threads']));
+
+    expect(user.listThreads()).toHaveLength(MAX_CACHED_PAGE_COUNT * PAGE_SIZE);
+  });
+
   test('keeps the stored cache bounded as threads are opened, and evicts no list', async () => {
     const { app, phone, user } = await scrollToEnd();
 
