@@ -9,14 +9,30 @@ export function hasElapsed(startedAt: number, durationMs: number, now: number): 
   return ageMs < 0 || ageMs >= durationMs;
 }
 
+// A row converts one instant several times, and each conversion is a slow call into the platform's Intl.
+let lastConversion = { key: '', date: '', time: '' };
+
+function convertToZone(instant: string | number, timeZone: string): { date: string; time: string } {
+  const key = `${instant} ${timeZone}`;
+  if (key !== lastConversion.key) {
+    const wallClock = toZonedTime(new Date(instant), timeZone);
+    lastConversion = {
+      key,
+      date: lightFormat(wallClock, 'yyyy-MM-dd'),
+      time: lightFormat(wallClock, 'HH:mm'),
+    };
+  }
+  return lastConversion;
+}
+
 /** Returns the YYYY-MM-DD date of `instant` in `timeZone`. */
 export function getZonedDate(instant: string | number, timeZone: string): string {
-  return lightFormat(toZonedTime(new Date(instant), timeZone), 'yyyy-MM-dd');
+  return convertToZone(instant, timeZone).date;
 }
 
 /** Returns the HH:mm time of `instant` in `timeZone`. */
 export function getZonedTime(instant: string | number, timeZone: string): string {
-  return lightFormat(toZonedTime(new Date(instant), timeZone), 'HH:mm');
+  return convertToZone(instant, timeZone).time;
 }
 
 /** Returns the epoch milliseconds of `date` (YYYY-MM-DD) at `time` (HH:mm) in `timeZone`. */

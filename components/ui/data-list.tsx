@@ -11,6 +11,9 @@ import { StateCard, type StateCardProps } from './state-card';
 // The default would keep the old first row in place and hide a new one above the viewport.
 const SHOW_NEW_ROWS = { disabled: true };
 
+/** Two rows beyond each edge. A new result renders every mounted row. */
+const DRAW_DISTANCE = 180;
+
 interface DataListProps<Item> {
   list: RemoteList<Item>;
   /** Rows render again whenever this function's identity changes. */
@@ -61,6 +64,7 @@ export function DataList<Item extends { id: string }>({
       ref={listRef}
       data={list.data}
       renderItem={renderItem}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={getItemId}
       onEndReached={list.hasMore && !list.error && !isFiltered ? list.loadMore : undefined}
       maintainVisibleContentPosition={SHOW_NEW_ROWS}
