@@ -26,9 +26,13 @@ export type FetchPolicy = 'fetch' | 'cacheOnly';
 function useRefresh(queryKey: ResourceKey): () => Promise<void> {
   const { synchronizer, cache } = useClient();
   const [subject, scope] = queryKey;
-  return scope === 'item'
-    ? () => cache.queryClient.refetchQueries({ queryKey })
-    : () => synchronizer.refreshData(LIST_NAMES.filter((name) => name === subject));
+  return async () => {
+    const { queryClient } = cache;
+    // A list that was never loaded must not depend on the overview, which may be failing too.
+    if (scope === 'item' || !queryClient.getQueryData(queryKey))
+      await queryClient.refetchQueries({ queryKey });
+    if (scope === 'list') await synchronizer.refreshData(LIST_NAMES.filter((name) => name === subject));
+  };
 }
 
 export function useRemote<Data>(resource: Resource<Data>, policy: FetchPolicy = 'fetch'): Remote<Data> {

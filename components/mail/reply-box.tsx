@@ -1,10 +1,11 @@
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { FilesField } from '@/components/files/files-field';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
-import { ContentColumn, Footer } from '@/components/ui/screen';
+import { Footer } from '@/components/ui/screen';
+import { ScrollContent } from '@/components/ui/scroll-content';
 import { TextField } from '@/components/ui/text-field';
 import { SPACE } from '@/constants/layout';
 import { MAX_BODY_LENGTH } from '@/constants/limits';
@@ -54,15 +55,11 @@ export const ReplyBox = memo(function ReplyBox({
   return (
     <>
       {showsFiles && (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={[styles.files, { borderColor: palette.line }]}
-          contentContainerStyle={styles.filesContent}
-        >
-          <ContentColumn>
+        <View style={[styles.files, { borderColor: palette.line }]}>
+          <ScrollContent>
             <FilesField draft={draft} label={t('mail.attachments')} />
-          </ContentColumn>
-        </ScrollView>
+          </ScrollContent>
+        </View>
       )}
       <Footer>
         {draft.hasSaveFailed && <Notice tone="danger" text={t('errors.notSavedText')} />}
@@ -94,8 +91,7 @@ export const ReplyBox = memo(function ReplyBox({
 });
 
 const styles = StyleSheet.create({
-  files: { flexGrow: 0, maxHeight: '50%', borderTopWidth: 1 },
-  filesContent: { paddingBottom: SPACE.sm },
+  files: { flexShrink: 1, maxHeight: '50%', borderTopWidth: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, marginStart: -SPACE.sm },
   field: { flex: 1 },
   input: { maxHeight: 130 },

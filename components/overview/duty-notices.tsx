@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Action } from '@/components/ui/action-button';
 import { Notice } from '@/components/ui/notice';
+import { Revealed } from '@/components/ui/revealed';
 import { ROUTES } from '@/constants/routes';
 import { useFormatter } from '@/hooks/use-display';
 import { useDuties } from '@/hooks/use-duties';
@@ -43,11 +44,13 @@ export const DoNextNotice = memo(function DoNextNotice({ now }: { now: number })
     label: t('duties.more', { count: others.length }),
     onPress: () => router.navigate(ROUTES.duties),
   };
-  return (
+  const notice = (
     <DutyNotice
       duty={mostUrgent}
       title={t('duties.prefix')}
       actions={others.length > 0 ? [showOthers] : []}
     />
   );
+  // The Overview may have been left scrolled down.
+  return mostUrgent.kind === 'sendFailed' ? <Revealed>{notice}</Revealed> : notice;
 });

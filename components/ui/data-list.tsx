@@ -11,8 +11,8 @@ import { StateCard, type StateCardProps } from './state-card';
 // The default would keep the old first row in place and hide a new one above the viewport.
 const SHOW_NEW_ROWS = { disabled: true };
 
-/** Two rows beyond each edge. A new result renders every mounted row. */
-const DRAW_DISTANCE = 180;
+/** About three rows beyond each edge, on every platform. */
+const DRAW_DISTANCE = 250;
 
 interface DataListProps<Item> {
   list: RemoteList<Item>;

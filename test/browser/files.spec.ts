@@ -96,6 +96,14 @@ test('a sixth file is refused in view', async ({ app, page }) => {
   await expect(page.getByRole('group')).toHaveCount(5);
 });
 
+test('a refusal among a reply’s attachments scrolls into view', async ({ app }) => {
+  await app.pressButton(/Your bank details/);
+  await app.pressButton('Attach files');
+  const pdfs = await Promise.all([1, 2, 3, 4].map((number) => createPdf(`${number}.pdf`)));
+  await app.pickFiles('Choose file', [...pdfs, createFile('Empty.pdf', '')]);
+  await expect(app.getAlert('Empty.pdf was not added.')).toBeInViewport();
+});
+
 test('the same file is not added twice', async ({ app }) => {
   const pdf = await createPdf('Payslip.pdf');
   await app.attachToRequest([pdf, { ...pdf, name: 'Copy.pdf' }]);

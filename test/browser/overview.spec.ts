@@ -21,6 +21,14 @@ test('an error while rendering leads back to the Overview', async ({ app, backen
   await expect(app.getButton('Refresh')).toBeVisible();
 });
 
+test('"Try again" loads a list even while the overview fails', async ({ app, backend, phone }) => {
+  await openScene(CASE_SCENES['mailboxes-error'], { app, backend, phone });
+  await backend.clearFailures();
+  await backend.addFailure('GET /overview', 'status');
+  await app.pressButton('Try again');
+  await expect(app.getButton(/Your bank details/)).toBeVisible();
+});
+
 test('a visitor can call the hotline', async ({ app, page, phone }) => {
   await page.goto('/');
   await app.pressButton('Help & hotline');
