@@ -135,10 +135,17 @@ export const CASE_SCENES: Record<string, Scene> = {
   },
   async 'render-error'({ app }) {
     await app.signIn();
-    await app.selectTab(app.t('tabs.mailboxes'));
-    // The search normalizes text while it renders.
-    await app.page.evaluate(() => delete String.prototype.normalize);
-    await app.page.getByRole('searchbox').fill('a');
+    // The proposal's screen splits its text into links while it renders.
+    await app.page.evaluate(() => {
+      const splitByPattern = RegExp.prototype[Symbol.split];
+      Object.assign(RegExp.prototype, {
+        [Symbol.split](text, limit) {
+          if (text.includes('team of eight')) throw new Error('Injected render error.');
+          return splitByPattern.call(this, text, limit);
+        },
+      });
+    });
+    await app.pressButton(/Warehouse coordinator/);
     return app.getHeading(app.t('errors.crashTitle'));
   },
 };
