@@ -1,8 +1,7 @@
 import { useMemo } from 'react';
 import { getMessagesResource } from '@/queries/resources';
-import { getEntryThreadId } from '@/rules/mail';
+import { getEntryThreadId, hasLatestMessage } from '@/rules/mail';
 import { matchesAllTerms, normalizeForSearch, parseSearchTerms } from '@/rules/search';
-import { compareInstants } from '@/rules/time';
 import { PAGE_SIZE } from '@/constants/limits';
 import type { Thread } from '@/types/mail.type';
 import { useFormatter } from './use-display';
@@ -35,14 +34,13 @@ export function useMailSearch(
           .filter((entry) => getEntryThreadId(entry, entries) === thread.id)
           .map(({ payload }) => payload);
         const bodies = [...messages, ...payloads].map((item) => ('body' in item ? item.body : ''));
-        const hasNewest = messages[0] && compareInstants(messages[0].sentAt, thread.lastMessageAt) >= 0;
         const isOnlyLocal = entries.some(({ id }) => id === thread.id);
         return {
           thread,
           text: normalizeForSearch(
             [thread.subject, formatTopic(thread.mailbox, thread.topic), ...bodies].join('\n'),
           ),
-          isComplete: isOnlyLocal || (hasNewest && messages.length < PAGE_SIZE),
+          isComplete: isOnlyLocal || (hasLatestMessage(thread, messages) && messages.length < PAGE_SIZE),
         };
       }),
     [isSearching, threads, entries, cache, formatTopic],

@@ -3,11 +3,12 @@ import { LIST_FRESH_MS, OVERVIEW_FRESH_MS, PREFETCHED_THREAD_COUNT } from '@/con
 import type { Marks } from '@/outbox/marks';
 import type { RecordStorage } from '@/ports/storage.port';
 import type { Clock } from '@/ports/system.port';
-import { compareInstants, hasElapsed } from '@/rules/time';
+import { hasLatestMessage } from '@/rules/mail';
+import { hasElapsed } from '@/rules/time';
 import { isUnreadCountEstimated } from '@/rules/unread';
 import { createPersistedMap } from '@/store/persisted-map';
 import { ignoreError } from '@/store/task-queue';
-import { MAILBOXES, type Thread } from '@/types/mail.type';
+import { MAILBOXES } from '@/types/mail.type';
 import { LIST_NAMES, type ListName, type Overview } from '@/types/overview.type';
 import * as resources from './resources';
 import type { AnyResource, ServerCache } from './server-cache';
@@ -67,11 +68,6 @@ export function createSynchronizer({ cache, marks, storage, clock }: Synchronize
       listVersions.set(name, { changedAt: overview.changedAt?.[name], fetchedAt: clock.now() });
   }
 
-  function hasLatestMessage({ id, lastMessageAt }: Thread): boolean {
-    const newest = cache.readItems(resources.getMessagesResource(id))?.[0];
-    return newest !== undefined && compareInstants(newest.sentAt, lastMessageAt) >= 0;
-  }
-
   async function prefetchMessages(): Promise<void> {
     const threads = MAILBOXES.flatMap((mailbox) =>
       (cache.readItems(resources.getThreadsResource(mailbox)) ?? [])
@@ -80,7 +76,9 @@ export function createSynchronizer({ cache, marks, storage, clock }: Synchronize
     );
     await Promise.all(
       threads
-        .filter((thread) => !hasLatestMessage(thread))
+        .filter(
+          (thread) => !hasLatestMessage(thread, cache.readItems(resources.getMessagesResource(thread.id))),
+        )
         .map(({ id }) =>
           queryClient.fetchInfiniteQuery(cache.getPagedOptions(resources.getMessagesResource(id))),
         ),

@@ -1,6 +1,7 @@
 import type { Mailbox, Message, Thread } from '@/types/mail.type';
 import type { OutboxEntry } from '@/types/outbox.type';
 import { getEntryStatus, isSent, resolveThreadId, type EntryStatus } from './outbox-status';
+import { compareInstants } from './time';
 
 /** A message of the server, or one that only the outbox knows so far. */
 export type ThreadItem = { key: string; message: Message } | { key: string; entry: OutboxEntry };
@@ -37,8 +38,8 @@ export function mergeThreads(serverThreads: Thread[], entries: OutboxEntry[], ma
           !serverThreads.some(({ id, clientRef }) => id === local.id || clientRef === local.clientRef),
       )
       .reverse();
-  const sentThreads = [...listLocalThreads(entries.filter(isSent)), ...serverThreads].sort(
-    (first, second) => Date.parse(second.lastMessageAt) - Date.parse(first.lastMessageAt),
+  const sentThreads = [...listLocalThreads(entries.filter(isSent)), ...serverThreads].sort((first, second) =>
+    compareInstants(second.lastMessageAt, first.lastMessageAt),
   );
   return [...listLocalThreads(entries.filter((entry) => !isSent(entry))), ...sentThreads];
 }
@@ -49,6 +50,12 @@ export function getUnsentStatus(threadId: string, entries: OutboxEntry[]): Entry
     .filter((entry) => !isSent(entry) && getEntryThreadId(entry, entries) === threadId)
     .map(getEntryStatus);
   return statuses.includes('failed') ? 'failed' : statuses[0];
+}
+
+/** Takes `messages` newest first. */
+export function hasLatestMessage(thread: Thread, messages: Message[] | undefined): boolean {
+  const newest = messages?.[0];
+  return newest !== undefined && compareInstants(newest.sentAt, thread.lastMessageAt) >= 0;
 }
 
 function getArrivalTime(item: ThreadItem): number {
